@@ -7,3 +7,6 @@ export const MICROPHONE_FLOOR_DB = 30;
 
 // A step discards its first half second, which holds the tap on the screen.
 export const LEAD_IN_SEC = 0.5;
+
+// A sample of this magnitude is at the converter's limit, allowing for resampling ripple.
+export const CLIPPING_AMPLITUDE = 0.98;
