@@ -1,0 +1,131 @@
+// A spot is `{ position, bands, secondBands, isSkipped }`; its bands are null until measured.
+import { MICROPHONE_FLOOR_DB } from '../dsp/constants';
+import { CORNER_ZONES, getSurfaceOutline, getZone } from '../geometry/surfaceZones';
+import { getPlanarDistance } from '../geometry/vectors';
+import { getMedian } from '../statistics';
+import { getBandGroupLevelDb, getDominantBand, OCTAVE_CENTRES_HZ } from './bands';
+import { sumLevelsDb } from './decibels';
+
+// With fewer spots, one leak can raise the median that it is compared with.
+export const MIN_SPOT_COUNT = 5;
+export const MAX_HOTSPOT_COUNT = 3;
+const HOTSPOT_MIN_EXCESS_DB = 3;
+// Loud spots this close are neighbours in a sweep, and hear the same leak.
+const SAME_LEAK_DISTANCE_M = 0.45;
+// The margin over the room's centre that also makes a weak point.
+const WHOLE_SURFACE_MIN_EXCESS_DB = 2;
+// Reflection alone adds up to this much bass where three surfaces meet, and where two do.
+const CORNER_BASS_GAIN_DB = 9;
+const WALL_EDGE_BASS_GAIN_DB = 6;
+
+/** Returns the bands of the quieter hold of a measured `spot`, since a passing sound only adds. */
+export function getSpotBands({ bands, secondBands }) {
+  return secondBands && sumLevelsDb(secondBands) < sumLevelsDb(bands) ? secondBands : bands;
+}
+
+export function getSpotLevelDb(spot) {
+  return sumLevelsDb(getSpotBands(spot));
+}
+
+/** Returns the level above which a hold could be a hotspot among the measured `spots`. */
+export function getLoudLevelDb(spots) {
+  const levelsDb = spots.filter(({ bands }) => bands).map(getSpotLevelDb);
+  // Just under the threshold, so that a hold which ends in the tail of a car is no candidate.
+  return levelsDb.length > 0 ? getMedian(levelsDb) + HOTSPOT_MIN_EXCESS_DB - 1 : Infinity;
+}
+
+function getBassGainDb(surface, zone) {
+  if (CORNER_ZONES.includes(zone)) return CORNER_BASS_GAIN_DB;
+  return surface === 'wall' && zone !== 'middle' ? WALL_EDGE_BASS_GAIN_DB : 0;
+}
+
+/** Returns the level of `bands` without the bass over `typicalBassDb` that reflection explains. */
+function removeBassGain(bands, typicalBassDb, bassGainDb) {
+  const bassDb = getBandGroupLevelDb(bands, 'low');
+  return sumLevelsDb([
+    Math.min(bassDb, Math.max(bassDb - bassGainDb, typicalBassDb)),
+    getBandGroupLevelDb(bands, 'mid'),
+    getBandGroupLevelDb(bands, 'high'),
+  ]);
+}
+
+function getTypicalBands(spots) {
+  const spotBands = spots.map(getSpotBands);
+  return OCTAVE_CENTRES_HZ.map((_, bandIndex) =>
+    getMedian(spotBands.map((bands) => bands[bandIndex])),
+  );
+}
+
+/** Returns every spot with its `excessDb` over the median of the others, the largest first. */
+function rankSpots(map) {
+  const { surface, spots, comparisonBands } = map;
+  const outline = getSurfaceOutline(map);
+  const levelsDb = spots.map(getSpotLevelDb);
+  const typicalBassDb = getBandGroupLevelDb(getTypicalBands(spots), 'low');
+  // A sound that started during the sweep lifts the second holds, and this one with them.
+  const comparisonDb = comparisonBands ? sumLevelsDb(comparisonBands) : -Infinity;
+  return spots
+    .map((spot, spotIndex) => {
+      const bands = getSpotBands(spot);
+      const zone = getZone(spot.position, outline);
+      const othersDb = getMedian(levelsDb.filter((_, index) => index !== spotIndex));
+      const directDb = removeBassGain(bands, typicalBassDb, getBassGainDb(surface, zone));
+      return {
+        spotIndex,
+        position: spot.position,
+        zone,
+        levelDb: levelsDb[spotIndex],
+        dominantBand: getDominantBand(bands),
+        excessDb: directDb - Math.max(othersDb, comparisonDb),
+      };
+    })
+    .sort((a, b) => b.excessDb - a.excessDb);
+}
+
+/**
+ * Returns the loudest spot of each leak of a fully measured `map`, the strongest first. Each is a
+ * hotspot once it has a second hold, and a candidate until then.
+ */
+export function findLeaks(map) {
+  const leaks = [];
+  for (const spot of rankSpots(map)) {
+    const isNewLeak = leaks.every(
+      ({ position }) => getPlanarDistance(position, spot.position) > SAME_LEAK_DISTANCE_M,
+    );
+    const { isSkipped } = map.spots[spot.spotIndex];
+    if (spot.excessDb >= HOTSPOT_MIN_EXCESS_DB && isNewLeak && !isSkipped) leaks.push(spot);
+  }
+  return leaks.slice(0, MAX_HOTSPOT_COUNT);
+}
+
+/** Returns the index of the spot nearest to `position` that is no louder than the median. */
+export function findComparisonSpotIndex(spots, position) {
+  const medianDb = getMedian(spots.map(getSpotLevelDb));
+  const distancesM = spots.map((spot) =>
+    getSpotLevelDb(spot) <= medianDb ? getPlanarDistance(spot.position, position) : Infinity,
+  );
+  return distancesM.indexOf(Math.min(...distancesM));
+}
+
+function classifyMapWithoutHotspots(spots, roomLevelDb) {
+  const firstLevelsDb = spots.map(({ bands }) => sumLevelsDb(bands));
+  const loudestDb = Math.max(...firstLevelsDb);
+  const medianDb = getMedian(firstLevelsDb);
+  if (loudestDb < MICROPHONE_FLOOR_DB + HOTSPOT_MIN_EXCESS_DB) return 'tooQuiet';
+  const hadCandidate = spots.some(({ secondBands, isSkipped }) => secondBands || isSkipped);
+  const isOverRoom = roomLevelDb !== null && medianDb - roomLevelDb >= WHOLE_SURFACE_MIN_EXCESS_DB;
+  return isOverRoom && !hadCandidate ? 'even' : 'noClearLeak';
+}
+
+/**
+ * Returns `{ finding, dominantBand, hotspots }` of a fully measured `map`. `finding` is "hotspots",
+ * "even", "noClearLeak" or "tooQuiet". `roomLevelDb` is the level at the room's centre, or null.
+ */
+export function evaluateMap(map, roomLevelDb) {
+  const hotspots = findLeaks(map).filter(({ spotIndex }) => map.spots[spotIndex].secondBands);
+  return {
+    finding: hotspots.length > 0 ? 'hotspots' : classifyMapWithoutHotspots(map.spots, roomLevelDb),
+    dominantBand: getDominantBand(getTypicalBands(map.spots)),
+    hotspots,
+  };
+}

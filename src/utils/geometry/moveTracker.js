@@ -1,0 +1,131 @@
+import { invertRotation, rotateVector } from './orientation';
+import { addVectors, getLength, interpolateVectors, subtractVectors, ZERO_VECTOR } from './vectors';
+
+// Above the gravity that a degree of tilt error leaks, and below the 0.9 m/s² peak of a 0.3 m move
+// in 1.4 s.
+const MOVE_THRESHOLD_M_PER_SEC2 = 0.2;
+// Cuts the 8 to 12 Hz tremor of a hand to about a fifth.
+const SMOOTHING_SEC = 0.08;
+const BIAS_AVERAGING_SEC = 1.5;
+// A move starts this long before its acceleration passes the threshold.
+const PRE_ROLL_SEC = 0.2;
+// Longer than the time that acceleration spends near zero in the middle of a move.
+const SETTLE_SEC = 0.35;
+// The error of double integration reaches about 10 cm at 2 s and 20 cm at 3 s.
+const MAX_MOVE_SEC = 2.5;
+const MAX_SAMPLE_GAP_SEC = 0.2;
+// The speed that sensor errors can explain at the end of a move: a base, plus a rate per second.
+const RESIDUAL_SPEED_M_PER_SEC = 0.08;
+const RESIDUAL_ACCELERATION_M_PER_SEC2 = 0.1;
+
+/** Returns `motion` advanced from one sample to the next, by the trapezoidal rule. */
+function integrateMotion(motion, lastSample, sample) {
+  const stepSec = sample.timeSec - lastSample.timeSec;
+  const meanAcceleration = interpolateVectors(lastSample.acceleration, sample.acceleration, 0.5);
+  const velocity = addVectors(motion.velocity, meanAcceleration, stepSec);
+  const meanVelocity = interpolateVectors(motion.velocity, velocity, 0.5);
+  return {
+    durationSec: motion.durationSec + stepSec,
+    velocity,
+    displacement: addVectors(motion.displacement, meanVelocity, stepSec),
+    peakSpeed: Math.max(motion.peakSpeed, getLength(velocity)),
+  };
+}
+
+function integrateSamples(samples) {
+  let motion = { durationSec: 0, velocity: ZERO_VECTOR, displacement: ZERO_VECTOR, peakSpeed: 0 };
+  for (let index = 1; index < samples.length; index++) {
+    motion = integrateMotion(motion, samples[index - 1], samples[index]);
+  }
+  return motion;
+}
+
+/** A move ends at rest, so its final velocity is the integral of a constant error. Removes it. */
+function getCorrectedDisplacement({ displacement, velocity, durationSec }) {
+  return addVectors(displacement, velocity, -durationSec / 2);
+}
+
+/** At a constant speed the accelerometer reads as it does at rest. */
+function isCoasting({ velocity, peakSpeed, durationSec }) {
+  const residualSpeed = RESIDUAL_SPEED_M_PER_SEC + RESIDUAL_ACCELERATION_M_PER_SEC2 * durationSec;
+  return getLength(velocity) > Math.max(residualSpeed, 0.6 * peakSpeed);
+}
+
+/**
+ * Integrates each move between two stationary periods, with a zero-velocity correction.
+ * `addSample` takes `{ timeSec, rotation (device to world), acceleration (device, m/s²) }`.
+ * Tracking is lost until `resetOrigin`, and again after a long move or a gap in the samples.
+ */
+export function createMoveTracker() {
+  let recentSamples = [];
+  let bias = ZERO_VECTOR;
+  let smoothedAcceleration = ZERO_VECTOR;
+  let quietSec = 0;
+  let restPosition = ZERO_VECTOR;
+  // The move in progress, and a copy of it from when its acceleration last exceeded the threshold.
+  let motion = null;
+  let activeMotion = null;
+  let isLost = true;
+
+  function loseTracking() {
+    isLost = true;
+    motion = null;
+  }
+
+  function trackMove() {
+    if (motion) motion = integrateMotion(motion, ...recentSamples.slice(-2));
+    else if (quietSec === 0) motion = integrateSamples(recentSamples);
+    else return;
+
+    if (quietSec === 0 || isCoasting(motion)) activeMotion = motion;
+    if (activeMotion.durationSec > PRE_ROLL_SEC + MAX_MOVE_SEC) {
+      loseTracking();
+    } else if (motion.durationSec - activeMotion.durationSec >= SETTLE_SEC) {
+      restPosition = addVectors(restPosition, getCorrectedDisplacement(activeMotion));
+      motion = null;
+    }
+  }
+
+  function addSample({ timeSec, rotation, acceleration }) {
+    const stepSec = timeSec - (recentSamples.at(-1)?.timeSec ?? -Infinity);
+    // Android repeats its latest reading when a display frame has no new one.
+    if (stepSec <= 0) return;
+    recentSamples = recentSamples.filter((sample) => timeSec - sample.timeSec <= PRE_ROLL_SEC);
+    const worldAcceleration = rotateVector(rotation, subtractVectors(acceleration, bias));
+    recentSamples.push({ timeSec, acceleration: worldAcceleration });
+    if (stepSec > MAX_SAMPLE_GAP_SEC) {
+      quietSec = 0;
+      loseTracking();
+      return;
+    }
+
+    const smoothing = stepSec / (SMOOTHING_SEC + stepSec);
+    smoothedAcceleration = interpolateVectors(smoothedAcceleration, worldAcceleration, smoothing);
+    const isQuiet = getLength(smoothedAcceleration) < MOVE_THRESHOLD_M_PER_SEC2;
+    quietSec = isQuiet ? quietSec + stepSec : 0;
+    if (!isLost) trackMove();
+    if (!motion) {
+      // The oldest sample is before the pre-roll of any move that has yet to be detected.
+      const biasError = rotateVector(invertRotation(rotation), recentSamples[0].acceleration);
+      bias = addVectors(bias, biasError, stepSec / BIAS_AVERAGING_SEC);
+    }
+  }
+
+  /** Makes the current position the origin. The phone must be stationary. */
+  function resetOrigin() {
+    restPosition = ZERO_VECTOR;
+    motion = null;
+    isLost = false;
+  }
+
+  /** `position` is in world axes, in metres from the origin. */
+  function getState() {
+    return {
+      position: motion ? addVectors(restPosition, motion.displacement) : restPosition,
+      isStationary: !motion && quietSec >= SETTLE_SEC,
+      isLost,
+    };
+  }
+
+  return { addSample, resetOrigin, loseTracking, getState };
+}

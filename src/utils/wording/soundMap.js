@@ -1,0 +1,67 @@
+export const SURFACE_LABELS = { window: 'Window', wall: 'Wall', door: 'Door', other: 'Other' };
+export const SURFACE_NOUNS = { window: 'window', wall: 'wall', door: 'door', other: 'surface' };
+export const PITCH_LABELS = { low: 'Low', mid: 'Mid', high: 'High' };
+
+const PITCH_PHRASES = { low: 'Low sound', mid: 'Mid-pitched sound', high: 'High sound' };
+
+const ZONE_PHRASES = {
+  topLeft: 'at the top left corner of',
+  top: 'at the top edge of',
+  topRight: 'at the top right corner of',
+  left: 'at the left edge of',
+  middle: 'in the middle of',
+  right: 'at the right edge of',
+  bottomLeft: 'at the bottom left corner of',
+  bottom: 'at the bottom edge of',
+  bottomRight: 'at the bottom right corner of',
+};
+
+/** Returns a phrase such as "at the top edge of the door". `zone` may be null. */
+export function describeZone({ surface, zone }) {
+  return `${ZONE_PHRASES[zone] ?? 'at the marked spot on'} the ${SURFACE_NOUNS[surface]}`;
+}
+
+export function describeHotspot(hotspot) {
+  return `${PITCH_PHRASES[hotspot.dominantBand]} ${describeZone(hotspot)}`;
+}
+
+export function formatExcess({ excessDb }) {
+  return `+${Math.round(excessDb)} dB`;
+}
+
+export function formatSpotCount(spotCount) {
+  return spotCount === 1 ? '1 spot' : `${spotCount} spots`;
+}
+
+/** Returns the `title` and `detail` of the finding of a finished surface map. */
+export function describeFinding({ finding, surface, dominantBand, hotspots }) {
+  const noun = SURFACE_NOUNS[surface];
+  switch (finding) {
+    case 'hotspots':
+      return {
+        title: `Noise gets in at ${hotspots.length === 1 ? '1 place' : `${hotspots.length} places`}`,
+        detail: `Measured twice, and louder than the rest of the ${noun} both times.`,
+      };
+    case 'even':
+      return {
+        title: `${PITCH_PHRASES[dominantBand]} across the whole ${noun}`,
+        detail: `It is evenly louder here than in the middle of the room, so sealing one gap is unlikely to help.`,
+      };
+    case 'tooQuiet':
+      return {
+        title: 'Too quiet to map',
+        detail: `Phones cannot hear much under 30 dB. Try when the noise is there, or play the test sound on the other side.`,
+      };
+    default:
+      return {
+        title: 'No clear leak',
+        detail: `No spot was confirmed as louder than the rest of the ${noun}. A steady noise on the other side makes leaks easier to find.`,
+      };
+  }
+}
+
+/** Returns the spoken summary of a drawn surface `map`. */
+export function describeMap(map) {
+  const summary = `Plan of the ${SURFACE_NOUNS[map.surface]} with ${formatSpotCount(map.spots.length)}`;
+  return [summary, ...map.hotspots.map(describeHotspot)].join('. ');
+}
