@@ -1,6 +1,4 @@
-const path = require('node:path');
-
-const { withDangerousMod, XML } = require('expo/config-plugins');
+const withAndroidXmlFile = require('./withAndroidXmlFile');
 
 // ACCESS_NETWORK_STATE is merged in by Media3, which treats its absence as an unknown network type.
 const NETWORK_PERMISSIONS = [
@@ -21,26 +19,19 @@ function createRemovalNode(name) {
  * main one, so debug builds keep the INTERNET permission that Metro needs.
  */
 function withOfflineRelease(config) {
-  return withDangerousMod(config, [
-    'android',
-    async (modConfig) => {
-      const { platformProjectRoot } = modConfig.modRequest;
-      await XML.writeXMLAsync({
-        path: path.join(platformProjectRoot, 'app/src/release/AndroidManifest.xml'),
-        xml: {
-          manifest: {
-            $: {
-              'xmlns:android': 'http://schemas.android.com/apk/res/android',
-              'xmlns:tools': 'http://schemas.android.com/tools',
-            },
-            'uses-permission': NETWORK_PERMISSIONS.map(createRemovalNode),
-            application: { 'meta-data': createRemovalNode(ML_KIT_DOWNLOAD_KEY) },
-          },
+  return withAndroidXmlFile(config, {
+    relativePath: 'release/AndroidManifest.xml',
+    xml: {
+      manifest: {
+        $: {
+          'xmlns:android': 'http://schemas.android.com/apk/res/android',
+          'xmlns:tools': 'http://schemas.android.com/tools',
         },
-      });
-      return modConfig;
+        'uses-permission': NETWORK_PERMISSIONS.map(createRemovalNode),
+        application: { 'meta-data': createRemovalNode(ML_KIT_DOWNLOAD_KEY) },
+      },
     },
-  ]);
+  });
 }
 
 module.exports = withOfflineRelease;
