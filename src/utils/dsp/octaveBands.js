@@ -4,7 +4,7 @@ import { createSpectrumAnalyzer, sumBandPower } from './spectrum';
 export const BAND_COUNT = OCTAVE_CENTRES_HZ.length;
 
 // IEC 61260-1 base-ten octaves: the exact centres are 1 kHz times a power of 10^0.3.
-const BAND_EDGES_HZ = Array.from(
+export const BAND_EDGES_HZ = Array.from(
   { length: BAND_COUNT + 1 },
   (_, index) => 1000 * 10 ** (0.3 * (index - OCTAVE_CENTRES_HZ.indexOf(1000) - 0.5)),
 );
