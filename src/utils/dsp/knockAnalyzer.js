@@ -1,0 +1,132 @@
+import { roundDb } from '../acoustics/decibels';
+import { getMedian } from '../statistics';
+import { estimateBackgroundPower } from './impulse/background';
+import { getDisplayCurve } from './impulse/displayCurve';
+import { countBlocks } from './impulse/envelope';
+import { createImpulseAnalyzer } from './impulse/impulseAnalyzer';
+import { measureKnock } from './impulse/knock';
+import { findImpulses } from './impulse/onsets';
+
+const DURATION_SEC = 8;
+// `band` is the 125 to 500 Hz octaves, and `low` the 63 to 250 Hz octaves.
+const BANDS = { band: { lowHz: 88, highHz: 710 }, low: { lowHz: 45, highHz: 354 } };
+const REQUESTED_KNOCK_COUNT = 3;
+const MIN_VALID_KNOCK_COUNT = 2;
+// An impulse this far under the knocks is handling noise or a footstep.
+const KNOCK_LEVEL_RANGE_DB = 15;
+// A knock agrees with the median decay if neither exceeds the other by this ratio and margin.
+const AGREEMENT = { ratio: 1.25, marginMs: 5 };
+const MIN_CURVE_MS = 200;
+// Where failures are equally frequent, the earlier one is reported.
+const FAILURE_CODES = ['clipped', 'gated', 'tooSoft', 'unclearDecay'];
+
+function findKnocks(capture) {
+  const { envelopes, blockCount, firstOnsetIndex } = capture;
+  const bandPower = estimateBackgroundPower(envelopes.band, capture);
+  const impulses = findImpulses(envelopes.band, { blockCount, backgroundPower: bandPower }).filter(
+    ({ startIndex }) => startIndex >= firstOnsetIndex,
+  );
+  if (impulses.length === 0) return [];
+
+  // The second loudest impulse is the reference, so that one slammed door hides no knock.
+  const levelsDb = impulses.map(({ peak }) => peak.levelDb).sort((first, second) => second - first);
+  const minLevelDb = (levelsDb[1] ?? levelsDb[0]) - KNOCK_LEVEL_RANGE_DB;
+  const loudImpulses = impulses.filter(({ peak }) => peak.levelDb >= minLevelDb);
+  const background = {
+    bandPower,
+    aWeightedPower: estimateBackgroundPower(envelopes.aWeighted, capture),
+    endIndex: loudImpulses[0].startIndex,
+  };
+  return loudImpulses.map((impulse) => ({
+    impulse,
+    ...measureKnock(capture, impulse, background),
+  }));
+}
+
+function getFailureCode(knocks) {
+  if (knocks.length === 0) return 'noKnock';
+  const counts = FAILURE_CODES.map(
+    (code) => knocks.filter(({ errorCode }) => errorCode === code).length,
+  );
+  const maxCount = Math.max(...counts);
+  return maxCount === 0 ? 'tooFewKnocks' : FAILURE_CODES[counts.indexOf(maxCount)];
+}
+
+function createFailedResult(knocks, errorCode) {
+  const isHeard = knocks.length > 0;
+  return {
+    valid: false,
+    peakDb: isHeard ? roundDb(getMedian(knocks.map(({ peakDb }) => peakDb))) : null,
+    decayMs: null,
+    lowBandRatio: isHeard ? getMedianLowBandRatio(knocks) : null,
+    knockCount: knocks.length,
+    errorCode,
+    decayCurve: null,
+  };
+}
+
+function getMedianLowBandRatio(knocks) {
+  return Math.round(1000 * getMedian(knocks.map(({ lowBandRatio }) => lowBandRatio))) / 1000;
+}
+
+function isAgreeing(firstMs, secondMs) {
+  const limitMs = AGREEMENT.ratio * Math.min(firstMs, secondMs) + AGREEMENT.marginMs;
+  return Math.max(firstMs, secondMs) <= limitMs;
+}
+
+function combineKnocks(capture, knocks) {
+  const validKnocks = knocks.filter(({ errorCode }) => !errorCode);
+  if (validKnocks.length < MIN_VALID_KNOCK_COUNT) {
+    return createFailedResult(knocks, getFailureCode(knocks));
+  }
+  const decayMs = getMedian(validKnocks.map((knock) => knock.decayMs));
+  const agreeingKnocks = validKnocks.filter((knock) => isAgreeing(knock.decayMs, decayMs));
+  if (agreeingKnocks.length < MIN_VALID_KNOCK_COUNT) {
+    return createFailedResult(knocks, 'unclearDecay');
+  }
+
+  const getDistanceMs = (knock) => Math.abs(knock.decayMs - decayMs);
+  const [{ impulse }] = agreeingKnocks.sort((a, b) => getDistanceMs(a) - getDistanceMs(b));
+  const curveEndIndex = impulse.peak.index + countBlocks(Math.max(2 * decayMs, MIN_CURVE_MS));
+  return {
+    valid: true,
+    peakDb: roundDb(getMedian(validKnocks.map(({ peakDb }) => peakDb))),
+    decayMs: Math.round(decayMs),
+    lowBandRatio: getMedianLowBandRatio(validKnocks),
+    knockCount: knocks.length,
+    decayCurve: getDisplayCurve(capture.envelopes.band, {
+      startIndex: impulse.peak.index,
+      endIndex: Math.min(curveEndIndex, impulse.endIndex),
+    }),
+  };
+}
+
+function evaluateCapture(capture) {
+  const knocks = findKnocks(capture);
+  const result = combineKnocks(capture, knocks);
+  const validCount = knocks.filter(({ errorCode }) => !errorCode).length;
+  const isSettled = knocks.every(({ settledIndex }) => settledIndex <= capture.blockCount);
+  const liveKnocks = knocks
+    .filter(({ isDecided }) => isDecided)
+    .map(({ errorCode }) => ({ valid: !errorCode, errorCode }));
+  return {
+    result,
+    liveFields: { knocks: liveKnocks },
+    isFinal: result.valid && validCount >= REQUESTED_KNOCK_COUNT && isSettled,
+  };
+}
+
+/**
+ * Measures how fast knocks on a wall die away. It listens for up to 8 s after the lead-in, and ends
+ * early once three valid knocks have decayed. `knockCount` counts every knock heard, valid or not.
+ */
+export function createKnockAnalyzer({ sampleRateHz, fullScaleDb, leadInSec }) {
+  return createImpulseAnalyzer({
+    sampleRateHz,
+    fullScaleDb,
+    leadInSec,
+    durationSec: DURATION_SEC,
+    bands: BANDS,
+    evaluateCapture,
+  });
+}
