@@ -13,7 +13,7 @@ const MIN_CLEAR_FRAME_COUNT = 4;
 
 // Under this raw level, even a wall at the legal minimum hides the signal in a quiet room's noise.
 const MIN_SOURCE_LEVEL_DB = 55;
-const MIN_SOURCE_BAND_COUNT = 3;
+export const MIN_SOURCE_BAND_COUNT = 3;
 
 // A band this far under the strongest is one that the speaker cannot produce.
 const MAX_SOURCE_BAND_RANGE_DB = 25;
