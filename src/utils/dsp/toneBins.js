@@ -47,11 +47,14 @@ export function mapToneBins(binWidthHz) {
   });
   const bands = TONE_BAND_CENTRES_HZ.map((centreHz, index) => {
     const bandTones = tones.slice(index * TONES_PER_BAND, (index + 1) * TONES_PER_BAND);
-    const bandBins = listBins(bandTones[0].bins[0], bandTones.at(-1).bins.at(-1));
+    const bandBins = listBins(
+      bandTones[0].bins[0],
+      Math.max(...bandTones[TONES_PER_BAND - 1].bins),
+    );
     const noiseBins = bandBins.filter((bin) => !guardedBins.has(bin));
     return { centreHz, tones: bandTones, noiseBins };
   });
-  return { bands, binCount: Math.max(...tones.at(-1).noiseBins) + 1 };
+  return { bands, binCount: Math.max(...tones[tones.length - 1].noiseBins) + 1 };
 }
 
 /** Returns the mean power of `bins` in `spectrum`. */
