@@ -46,9 +46,9 @@ function readPartitions(dataDirectory) {
     }));
 }
 
-function runCase({ getLossDb }, roomFiles, random) {
+function runCase({ getLossDb }, roomResponses, random) {
   const measureSide = (side, getPathGainDb) => {
-    const getRoomGainDb = readRoomResponse(random.pickItem(roomFiles).filePath);
+    const getRoomGainDb = random.pickItem(roomResponses);
     const signal = createSignal({
       sampleRateHz: SAMPLE_RATE_HZ,
       getGainDb: (frequencyHz, centreHz) =>
@@ -73,9 +73,13 @@ function runCase({ getLossDb }, roomFiles, random) {
 
 /** Grades every published wall, door and window between random pairs of the real rooms. */
 export function measurePublishedPartitions(dataDirectory, random) {
-  const roomFiles = readManifestFiles(dataDirectory, 'impulse-responses');
+  const roomResponses = readManifestFiles(dataDirectory, 'impulse-responses').map(({ filePath }) =>
+    readRoomResponse(filePath),
+  );
   const cases = readPartitions(dataDirectory).flatMap((partition) =>
-    Array.from({ length: ROOM_PAIRS_PER_PARTITION }, () => runCase(partition, roomFiles, random)),
+    Array.from({ length: ROOM_PAIRS_PER_PARTITION }, () =>
+      runCase(partition, roomResponses, random),
+    ),
   );
   const getRate = (predicate) => cases.filter(predicate).length / cases.length;
   return [
