@@ -1,0 +1,19 @@
+import { formatTimestamp } from '../wording/format';
+import { removeProperty, upsertRecord } from './changes';
+import { commitChange } from './persistence';
+
+export function saveProperty(property) {
+  return (dispatch, getState, { clock }) =>
+    dispatch(
+      commitChange((records) =>
+        upsertRecord(records, 'properties', {
+          ...property,
+          updatedAt: formatTimestamp(clock.now()),
+        }),
+      ),
+    );
+}
+
+export function deleteProperty(propertyId) {
+  return commitChange((records) => removeProperty(records, propertyId));
+}

@@ -1,0 +1,14 @@
+const STORAGE_FULL_MESSAGE =
+  'Hushgrade’s storage is full. Delete a property you no longer need, then try again.';
+
+export function getSaveErrorMessage(error) {
+  return error.code === 'storageFull' ? STORAGE_FULL_MESSAGE : 'Could not save; try again';
+}
+
+export const LOAD_ERROR_MESSAGES = {
+  readFailed: 'The phone did not hand over your saved properties. Nothing has been changed.',
+  corrupt:
+    'Your saved properties are damaged, and Hushgrade has left them untouched. If retrying does not help, reinstall the app and restore a backup.',
+  newerVersion:
+    'Your properties were saved by a newer version of Hushgrade. Update the app to open them. Nothing has been changed.',
+};
