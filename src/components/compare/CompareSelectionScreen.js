@@ -1,0 +1,3 @@
+export function CompareSelectionScreen() {
+  return null;
+}

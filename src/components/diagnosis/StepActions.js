@@ -1,0 +1,64 @@
+import Mic from 'lucide-react-native/icons/mic';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+
+import { Button, ButtonRow } from '../common/Button';
+
+/** The footer of a step: the actions that fit the `phase` of useDiagnosisStep. */
+export function StepActions({ step, acceptLabel, onAccept, onSkip }) {
+  const { phase, canMarkUnmeasured, startTry, answerDisturbance } = step;
+  const skipButton = <Button label="Skip" variant="secondary" onPress={onSkip} />;
+  const renderRetryButton = (variant) => (
+    <Button label="Retry" icon={RotateCcw} variant={variant} onPress={startTry} />
+  );
+
+  switch (phase) {
+    case 'ready':
+      return (
+        <ButtonRow>
+          {skipButton}
+          <Button label="Start" icon={Mic} onPress={startTry} />
+        </ButtonRow>
+      );
+    case 'running':
+      return (
+        <ButtonRow>
+          {skipButton}
+          {renderRetryButton('secondary')}
+        </ButtonRow>
+      );
+    case 'measured':
+      return (
+        <ButtonRow>
+          {renderRetryButton('secondary')}
+          <Button label={acceptLabel} onPress={onAccept} />
+        </ButtonRow>
+      );
+    case 'disturbed':
+      return (
+        <>
+          <Button
+            label="Yes, it was in this room"
+            variant="tonal"
+            onPress={() => answerDisturbance({ wasInRoom: true })}
+          />
+          <Button
+            label="No, it came from outside"
+            variant="tonal"
+            onPress={() => answerDisturbance({ wasInRoom: false })}
+          />
+          <Button label="Not sure, retry" variant="text" isCompact onPress={startTry} />
+        </>
+      );
+    default:
+      return (
+        <ButtonRow>
+          {canMarkUnmeasured ? (
+            <Button label="Mark as not measured" variant="secondary" onPress={onSkip} />
+          ) : (
+            skipButton
+          )}
+          {renderRetryButton('primary')}
+        </ButtonRow>
+      );
+  }
+}

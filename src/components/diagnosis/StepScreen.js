@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useLocation, useParams } from 'react-router-native';
+
+import { useDiagnosis } from '../../hooks/useDiagnosis';
+import { useDiagnosisStep } from '../../hooks/useDiagnosisStep';
+import { useNavigation } from '../../hooks/useNavigation';
+import { REQUIRED_STEP_COUNT, STEP_IDS } from '../../utils/diagnosisSteps';
+import { recordStepResult } from '../../utils/store/diagnosisActions';
+import { STEP_TEXTS } from '../../utils/wording/diagnosisSteps';
+import { PageHeading } from '../common/Headings';
+import { RoomDrawing } from '../common/RoomDrawing';
+import { Screen } from '../common/Screen';
+import { StepProgress } from '../common/StepProgress';
+import { CancelDiagnosisDialog } from './CancelDiagnosisDialog';
+import { StepActions } from './StepActions';
+import { StepStatus } from './StepStatus';
+
+function getTitle({ stepIndex, isRedo }) {
+  if (isRedo) return 'Measure again';
+  return stepIndex < REQUIRED_STEP_COUNT
+    ? `Step ${stepIndex + 1} of ${REQUIRED_STEP_COUNT}`
+    : 'Optional step';
+}
+
+function Step({ stepId, isRedo }) {
+  const dispatch = useDispatch();
+  const diagnosis = useDiagnosis();
+  const { goBack, replaceRoute } = useNavigation();
+  const step = useDiagnosisStep(stepId);
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const stepIndex = STEP_IDS.indexOf(stepId);
+  const nextStepId = STEP_IDS[stepIndex + 1];
+  const { title, instruction } = STEP_TEXTS[stepId];
+  const isBeforeResult = step.phase === 'ready' || step.phase === 'running';
+
+  function leaveStep() {
+    if (isRedo) goBack();
+    else replaceRoute(`/diagnoses/${diagnosis.id}${nextStepId ? `/steps/${nextStepId}` : ''}`);
+  }
+
+  function acceptResult() {
+    dispatch(recordStepResult({ diagnosisId: diagnosis.id, stepId, result: step.result }));
+    leaveStep();
+  }
+
+  function askToCancel() {
+    step.capture.stopCapture();
+    setIsConfirmingCancel(true);
+  }
+
+  return (
+    <Screen
+      title={getTitle({ stepIndex, isRedo })}
+      closeLabel={isRedo ? undefined : 'Cancel diagnosis'}
+      onBack={isRedo ? goBack : askToCancel}
+      footer={
+        <StepActions
+          step={step}
+          acceptLabel={isRedo || !nextStepId ? 'See result' : 'Next'}
+          onAccept={acceptResult}
+          onSkip={leaveStep}
+        />
+      }
+    >
+      {!isRedo && (
+        <StepProgress
+          stepCount={REQUIRED_STEP_COUNT}
+          stepIndex={stepIndex}
+          isStepComplete={step.phase === 'measured'}
+        />
+      )}
+      <PageHeading title={title} message={isBeforeResult ? instruction : undefined} />
+      <RoomDrawing stepId={stepId} />
+      <StepStatus stepId={stepId} step={step} />
+      {isConfirmingCancel && <CancelDiagnosisDialog onClose={() => setIsConfirmingCancel(false)} />}
+    </Screen>
+  );
+}
+
+/** One step of the guided flow or, with `isRedo` in the location's state, a step on its own. */
+export function StepScreen() {
+  const { stepId } = useParams();
+  const isRedo = useLocation().state?.isRedo === true;
+  return <Step key={stepId} stepId={stepId} isRedo={isRedo} />;
+}

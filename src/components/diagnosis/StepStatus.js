@@ -1,0 +1,137 @@
+import Check from 'lucide-react-native/icons/check';
+import Ear from 'lucide-react-native/icons/ear';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLiveState } from '../../hooks/useCapture';
+import { STEPS } from '../../utils/diagnosisSteps';
+import { MICROPHONE_FLOOR_DB } from '../../utils/dsp/constants';
+import { clampValue } from '../../utils/statistics';
+import { selectSettings } from '../../utils/store/selectors';
+import {
+  describeHeardKnock,
+  describeStepFailure,
+  STEP_TEXTS,
+} from '../../utils/wording/diagnosisSteps';
+import { formatNumber } from '../../utils/wording/format';
+import { Badge } from '../common/Badge';
+import { CaptureNotice } from '../common/CaptureNotice';
+import { CaptureRing, ValueRing } from '../common/CaptureRing';
+import { Notice } from '../common/Notice';
+import { Row } from '../common/Row';
+import { DecayCard } from './DecayCard';
+
+const SHOWN_KNOCK_COUNT = 3;
+
+function LiveHint({ stepId, liveStore }) {
+  const { knocks = [], isClapHeard = false } = useLiveState(liveStore) ?? {};
+  if (isClapHeard) return <Badge tone="success" icon={Check} label="Heard it. Keep still." />;
+  if (knocks.length === 0)
+    return <Badge tone="accent" icon={Ear} label={STEP_TEXTS[stepId].hint} />;
+  return knocks
+    .map((knock, index) => (
+      <Badge
+        key={index}
+        tone={knock.valid ? 'success' : 'warning'}
+        label={`${index + 1}. ${describeHeardKnock(knock)}`}
+      />
+    ))
+    .slice(-SHOWN_KNOCK_COUNT);
+}
+
+function RingLayout({ ring, children }) {
+  return (
+    <View style={styles.ringLayout}>
+      {ring}
+      <Row gap={6} isWrapping style={styles.badges}>
+        {children}
+      </Row>
+    </View>
+  );
+}
+
+function MeasuredLevel({ laeqDb, ringSize }) {
+  const { calibrationOffsetDb } = useSelector(selectSettings);
+  const valueText = formatNumber(laeqDb + calibrationOffsetDb, 1);
+  const label = `Measured ${valueText} decibels`;
+  useAnnouncement(label);
+  return (
+    <RingLayout
+      ring={
+        <ValueRing label={label} progress={1} valueText={valueText} caption="dB" size={ringSize} />
+      }
+    >
+      <Badge
+        tone="success"
+        icon={Check}
+        label={laeqDb < MICROPHONE_FLOOR_DB ? 'As quiet as a phone can hear' : 'Measured'}
+      />
+    </RingLayout>
+  );
+}
+
+/** What a step shows under its drawing in each `phase` of useDiagnosisStep. */
+export function StepStatus({ stepId, step }) {
+  const { phase, result, capture } = step;
+  const { isImpulse, maxDurationSec } = STEPS[stepId];
+  const ringSize = Math.round(clampValue(useWindowDimensions().height * 0.4 - 110, 124, 196));
+
+  switch (phase) {
+    case 'ready':
+      return (
+        <RingLayout
+          ring={
+            <ValueRing
+              label="Not started"
+              progress={0}
+              valueText={String(maxDurationSec)}
+              caption={isImpulse ? 'seconds at most' : 'seconds'}
+              size={ringSize}
+            />
+          }
+        >
+          <Badge label="Start when you are in place" />
+        </RingLayout>
+      );
+    case 'running':
+      return (
+        <RingLayout ring={<CaptureRing liveStore={capture.liveStore} size={ringSize} />}>
+          <LiveHint stepId={stepId} liveStore={capture.liveStore} />
+        </RingLayout>
+      );
+    case 'measured':
+      return isImpulse ? (
+        <DecayCard stepId={stepId} result={result} />
+      ) : (
+        <MeasuredLevel laeqDb={result.laeqDb} ringSize={ringSize} />
+      );
+    case 'disturbed':
+      return (
+        <Notice
+          icon={MessageCircleQuestionMark}
+          title="There was a louder sound. Was it in this room?"
+          message="Talking or footsteps in here are left out. Traffic or a neighbour counts."
+          isAnnounced
+        />
+      );
+    case 'failed':
+      return (
+        <Notice
+          tone="warning"
+          icon={TriangleAlert}
+          isAnnounced
+          {...describeStepFailure(stepId, result.errorCode)}
+        />
+      );
+    default:
+      return <CaptureNotice capture={capture} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  ringLayout: { gap: 12 },
+  badges: { justifyContent: 'center' },
+});

@@ -1,0 +1,3 @@
+export function ShareReportButton() {
+  return null;
+}

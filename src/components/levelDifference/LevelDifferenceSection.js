@@ -1,0 +1,3 @@
+export function LevelDifferenceSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export const LEVEL_DIFFERENCE_ROUTES = [];
+
+export const TEST_SOUND_ROUTES = [];

@@ -1,0 +1,3 @@
+export function MeterScreen() {
+  return null;
+}

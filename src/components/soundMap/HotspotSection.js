@@ -1,0 +1,3 @@
+export function HotspotSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VerificationList() {
+  return null;
+}

@@ -1,0 +1,44 @@
+import { createClapAnalyzer } from './dsp/clapAnalyzer';
+import { getDisturbanceThresholdDb } from './dsp/disturbance';
+import { createKnockAnalyzer } from './dsp/knockAnalyzer';
+import { createPositionAnalyzer } from './dsp/positionAnalyzer';
+
+const POSITION_STEP = {
+  createAnalyzer: createPositionAnalyzer,
+  isImpulse: false,
+  maxDurationSec: 10,
+};
+
+export const STEPS = {
+  centre: POSITION_STEP,
+  window: POSITION_STEP,
+  neighbour: POSITION_STEP,
+  knock: { createAnalyzer: createKnockAnalyzer, isImpulse: true, maxDurationSec: 8 },
+  clap: { createAnalyzer: createClapAnalyzer, isImpulse: true, maxDurationSec: 5 },
+  door: POSITION_STEP,
+};
+
+export const STEP_IDS = Object.keys(STEPS);
+
+// Every step but the last, Door, which is optional.
+export const REQUIRED_STEP_COUNT = STEP_IDS.length - 1;
+
+// After this many failed tries a step offers "not measured".
+export const MAX_FAILED_TRY_COUNT = 2;
+
+/** Returns an analyzer's `result`, or a failure if the reading clipped and so reads too low. */
+export function rejectOverloadedReading(result) {
+  return result.isOverloaded ? { errorCode: 'overloaded' } : result;
+}
+
+/** Returns the reading to keep once the user has said where a disturbance came from. */
+export function resolveDisturbance(result, { wasInRoom }) {
+  if (!wasInRoom) return { ...result, isDisturbed: false };
+  if (!result.undisturbed) return { errorCode: 'tooDisturbed' };
+  const thresholdDb = getDisturbanceThresholdDb(result.secondLevelsDb);
+  return {
+    ...result.undisturbed,
+    isDisturbed: false,
+    secondLevelsDb: result.secondLevelsDb.filter((levelDb) => levelDb <= thresholdDb),
+  };
+}

@@ -1,0 +1,154 @@
+import { getScoreRange } from '../acoustics/diagnosis';
+import { getExcessDb, MIN_EXCESS_DB, POSITIONS, SURFACE_POSITIONS } from '../acoustics/weakPoint';
+import { formatDateTime, formatDb, formatList, formatSignedDb } from './format';
+import { getLevelDifferenceHeadline } from './levelDifference';
+
+export const DISCLAIMER =
+  'Readings are relative guides from this phone. Formal measurement or legal proof needs professional equipment or a specialist.';
+
+export const POSITION_LABELS = {
+  centre: 'Room centre',
+  window: 'By the window',
+  neighbour: 'Neighbour wall',
+  door: 'By the door',
+};
+
+export const WEAK_POINT_LABELS = {
+  window: 'Window',
+  wall: 'Wall',
+  door: 'Door',
+  unknown: 'None clear',
+};
+export const WALL_CLASS_LABELS = {
+  heavy: 'Heavy',
+  standard: 'Standard',
+  light: 'Light',
+  unmeasured: 'Unmeasured',
+};
+export const REVERB_CLASS_LABELS = {
+  dead: 'Dead',
+  normal: 'Normal',
+  live: 'Live',
+  unmeasured: 'Unmeasured',
+};
+
+const WALL_CLASS_DETAILS = {
+  heavy: 'Like concrete',
+  standard: 'Ordinary partition',
+  light: 'Lightweight wall',
+  unmeasured: 'No clear knock',
+};
+
+const POSITION_SERIES = {
+  centre: { label: 'Centre', color: 'seriesCentre', dashPattern: [1, 5] },
+  window: { label: 'Window', color: 'seriesWindow' },
+  neighbour: { label: 'Wall', color: 'seriesWall', dashPattern: [9, 5] },
+  door: { label: 'Door', color: 'seriesDoor', dashPattern: [4, 5] },
+};
+
+const WALL_PHRASES = { heavy: 'Solid wall', standard: 'Ordinary wall', light: 'Thin wall' };
+
+/** Returns the one sentence that opens a result. A wall test that disagrees takes precedence. */
+export function getHeadline(diagnosis) {
+  const { status, wallClass, weakPoint } = diagnosis;
+  const levelDifferenceHeadline = getLevelDifferenceHeadline(diagnosis);
+  if (levelDifferenceHeadline) return levelDifferenceHeadline;
+  if (status === 'draft') return 'Not enough readings for a grade yet';
+
+  const entry = weakPoint === 'wall' ? 'through the wall' : `at the ${weakPoint}`;
+  if (wallClass === 'unmeasured') {
+    return weakPoint === 'unknown'
+      ? 'No clear weak point, but the wall is untested'
+      : `Noise gets in ${entry}`;
+  }
+  const wallPhrase = WALL_PHRASES[wallClass];
+  const isThin = wallClass === 'light';
+  if (weakPoint === 'unknown') {
+    return isThin
+      ? 'Thin wall: expect to hear the neighbours'
+      : `${wallPhrase}, and no clear weak point`;
+  }
+  return `${wallPhrase}, ${isThin ? 'and' : 'but'} noise gets in ${weakPoint === 'wall' ? 'through it' : entry}`;
+}
+
+/** Tells whether the centre and at least one surface were measured, so a weak point could show. */
+export function hasWeakPointReadings({ readings }) {
+  return Object.values(SURFACE_POSITIONS).some(
+    (position) => getExcessDb(readings, position) !== null,
+  );
+}
+
+function describeWeakPoint(diagnosis) {
+  const { weakPoint, readings } = diagnosis;
+  if (!hasWeakPointReadings(diagnosis))
+    return { valueText: 'Unmeasured', detail: 'Readings missing' };
+  const detail =
+    weakPoint === 'unknown'
+      ? `None ${MIN_EXCESS_DB} dB over centre`
+      : `${formatDb(getExcessDb(readings, SURFACE_POSITIONS[weakPoint]))} over centre`;
+  return { valueText: WEAK_POINT_LABELS[weakPoint], detail };
+}
+
+export function formatRt60({ rt60Sec, isRt60Approximate }) {
+  return isRt60Approximate ? `About ${rt60Sec.toFixed(1)} s` : `${rt60Sec.toFixed(2)} s`;
+}
+
+/** Returns the three findings as `{ id, label, valueText, detail }`. */
+export function getFindings(diagnosis) {
+  const { wallClass, reverbClass, rt60Sec } = diagnosis;
+  return [
+    { id: 'weakPoint', label: 'Weak point', ...describeWeakPoint(diagnosis) },
+    {
+      id: 'wall',
+      label: 'Wall',
+      valueText: WALL_CLASS_LABELS[wallClass],
+      detail: WALL_CLASS_DETAILS[wallClass],
+    },
+    {
+      id: 'reverb',
+      label: 'Echo',
+      valueText: REVERB_CLASS_LABELS[reverbClass],
+      detail: rt60Sec === null ? 'No clear clap' : formatRt60(diagnosis),
+    },
+  ];
+}
+
+/** Returns the short tags of a diagnosis in a list. */
+export function getSummaryTags({ status, wallClass, weakPoint }) {
+  if (status === 'draft') return ['Unfinished'];
+  return [
+    wallClass === 'unmeasured' ? 'Wall unmeasured' : `${WALL_CLASS_LABELS[wallClass]} wall`,
+    weakPoint === 'unknown' ? 'No clear weak point' : `Weak point: ${weakPoint}`,
+  ];
+}
+
+/** Returns the sentence about the range that unmeasured steps leave open, or null. */
+export function describeScoreRange(diagnosis) {
+  const range = getScoreRange(diagnosis);
+  if (!range) return null;
+  const missingSteps = [
+    diagnosis.wallClass === 'unmeasured' && 'the knock',
+    diagnosis.reverbClass === 'unmeasured' && 'the clap',
+  ].filter(Boolean);
+  return `With ${formatList(missingSteps)} measured, the score could be anywhere from ${range.minScore} to ${range.maxScore}.`;
+}
+
+/**
+ * Returns a band-chart series for each reading. One offset applies to all, so that the gaps
+ * between the lines are those of the raw levels.
+ */
+export function getPositionSeries({ readings, calibrationOffsetDb }) {
+  return POSITIONS.filter((position) => readings[position]).map((position) => ({
+    ...POSITION_SERIES[position],
+    bands: readings[position].bands.map((levelDb) => levelDb + calibrationOffsetDb),
+  }));
+}
+
+/** Returns when a diagnosis was taken, and with which calibration. */
+export function describeRecording({ createdAt, calibrationOffsetDb }) {
+  const calibrationText =
+    calibrationOffsetDb === 0
+      ? 'Uncalibrated'
+      : `Calibrated ${formatSignedDb(calibrationOffsetDb)}`;
+  return `${formatDateTime(createdAt)} · ${calibrationText}`;
+}

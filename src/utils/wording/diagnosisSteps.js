@@ -1,0 +1,112 @@
+import { POSITION_LABELS } from './diagnosis';
+
+const POSITION_HINT = 'Listening. Please stay quiet.';
+
+export const STEP_TEXTS = {
+  centre: {
+    title: POSITION_LABELS.centre,
+    instruction: 'Stand in the middle of the room and hold your phone still at chest height.',
+    hint: POSITION_HINT,
+  },
+  window: {
+    title: POSITION_LABELS.window,
+    instruction: 'Hold the bottom of your phone a hand’s width from the closed window.',
+    hint: POSITION_HINT,
+  },
+  neighbour: {
+    title: POSITION_LABELS.neighbour,
+    instruction:
+      'Hold the bottom of your phone a hand’s width from the wall you share with next door.',
+    hint: POSITION_HINT,
+  },
+  knock: {
+    title: 'Knock on the wall',
+    instruction:
+      'Hold the bottom of your phone within 5 cm of that wall. Knock beside it three times, a second apart, with the soft side of your fist.',
+    hint: 'Knock three times',
+  },
+  clap: {
+    title: 'Clap once',
+    instruction:
+      'Put your phone down mid-room. After you start, step back and give one sharp, loud clap.',
+    hint: 'Clap once, then keep still',
+  },
+  door: {
+    title: POSITION_LABELS.door,
+    instruction:
+      'Hold the bottom of your phone a hand’s width from the closed door. Skip this and the door is not checked.',
+    hint: POSITION_HINT,
+  },
+};
+
+const POSITION_FAILURES = {
+  overloaded: {
+    title: 'Too loud for the microphone',
+    message: 'Something very loud happened, or the phone was bumped. Hold it still and retry.',
+  },
+  tooDisturbed: {
+    title: 'Not enough quiet time',
+    message: 'Under three seconds were free of that sound. Ask for a moment of quiet and retry.',
+  },
+};
+
+const GATED_FAILURE = {
+  title: 'The phone cut the sound short',
+  message:
+    'Its noise filter hid how the sound fades. Turn off voice isolation or noise reduction, then retry.',
+};
+
+const KNOCK_FAILURES = {
+  noKnock: {
+    title: 'No knock heard',
+    message: 'Hold the phone close to the wall and knock more firmly.',
+  },
+  tooSoft: {
+    title: 'Too soft',
+    message: 'Knock more firmly, right beside the phone, so that it can hear the sound fade.',
+  },
+  clipped: {
+    title: 'Too hard for the microphone',
+    message: 'Knock a little more gently, and keep the phone off the wall.',
+  },
+  gated: GATED_FAILURE,
+  tooFewKnocks: {
+    title: 'Only one clear knock',
+    message: 'Knock three times, a second apart and equally firmly.',
+  },
+  unclearDecay: {
+    title: 'The knocks were unclear',
+    message: 'Leave a second between knocks, and keep the room quiet.',
+  },
+};
+
+const CLAP_FAILURES = {
+  noClap: { title: 'No clap heard', message: 'Clap once, loudly, a step or two from the phone.' },
+  tooSoft: { title: 'Too soft', message: 'Clap harder, so that the phone can hear the echo fade.' },
+  gated: GATED_FAILURE,
+  truncated: {
+    title: 'The clap came too late',
+    message: 'Clap as soon as the ring starts to fill.',
+  },
+  multipleClaps: {
+    title: 'More than one clap',
+    message: 'Clap just once, then keep still until the ring stops.',
+  },
+  unclearDecay: {
+    title: 'The echo was unclear',
+    message: 'Keep the room quiet after the clap, and retry.',
+  },
+};
+
+/** Returns `{ title, message }`: why a try of `stepId` failed, and what to do. */
+export function describeStepFailure(stepId, errorCode) {
+  if (stepId === 'knock') return KNOCK_FAILURES[errorCode] ?? KNOCK_FAILURES.unclearDecay;
+  if (stepId === 'clap') return CLAP_FAILURES[errorCode] ?? CLAP_FAILURES.unclearDecay;
+  return POSITION_FAILURES[errorCode] ?? POSITION_FAILURES.tooDisturbed;
+}
+
+/** Returns the live label of one heard knock. */
+export function describeHeardKnock({ valid, errorCode }) {
+  if (valid) return 'Good';
+  return { tooSoft: 'Too soft', clipped: 'Too hard' }[errorCode] ?? 'Unclear';
+}
