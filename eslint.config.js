@@ -51,6 +51,7 @@ module.exports = defineConfig([
     files: ['**/*.test.js', 'tests/support/**', 'tests/acceptance/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
+  { files: ['tests/e2e/**'], languageOptions: { globals: { hushgrade: 'readonly' } } },
   {
     files: ['index.js', 'src/**'],
     ignores: ['**/*.test.js'],

@@ -1,0 +1,59 @@
+import { waitForDelay } from './clock';
+import { createFakePermission } from './permission';
+
+const BUFFER_DURATION_MS = 100;
+
+/**
+ * A microphone that delivers 100 ms buffers on `clock`, from the signal source that
+ * `createSource({ sampleRateHz })` returns at each start. Tests steer it through `behaviour`
+ * and `queueSource`.
+ */
+export function createFakeAudioSource({ clock, createSource, permissionAnswer }) {
+  const behaviour = {
+    sampleRateHz: 48000,
+    startDelayMs: 0,
+    startFailureCount: 0,
+    isStalled: false,
+  };
+  const queuedSources = [];
+  // A start without a stop leaves the earlier stream in this list, as it would on a phone.
+  const openStreams = [];
+
+  async function start({ onBuffer }) {
+    await waitForDelay(clock, behaviour.startDelayMs);
+    if (behaviour.startFailureCount > 0) {
+      behaviour.startFailureCount--;
+      throw new Error('The fake microphone failed to start.');
+    }
+    const source = queuedSources.shift() ?? createSource({ sampleRateHz: behaviour.sampleRateHz });
+    const stream = { source, dueMs: clock.now() };
+
+    function scheduleBuffer() {
+      stream.dueMs += BUFFER_DURATION_MS;
+      stream.timeoutId = clock.setTimeout(deliverBuffer, stream.dueMs - clock.now());
+    }
+
+    function deliverBuffer() {
+      scheduleBuffer();
+      if (behaviour.isStalled) return;
+      const { sampleRateHz } = behaviour;
+      const samples = stream.source.readSamples((sampleRateHz * BUFFER_DURATION_MS) / 1000);
+      onBuffer({ samples, sampleRateHz });
+    }
+
+    openStreams.push(stream);
+    scheduleBuffer();
+  }
+
+  return {
+    ...createFakePermission(permissionAnswer),
+    start,
+    stop: async () => clock.clearTimeout(openStreams.pop()?.timeoutId),
+    behaviour,
+    /** Plays `source` in the next capture, in place of the scenario's signal. */
+    queueSource: (source) => queuedSources.push(source),
+    /** Plays `source` from now on in the running capture. */
+    replaceSource: (source) => openStreams.forEach((stream) => Object.assign(stream, { source })),
+    getOpenStreamCount: () => openStreams.length,
+  };
+}

@@ -1,0 +1,3 @@
+export function createFakeSoundMapServices() {
+  return {};
+}

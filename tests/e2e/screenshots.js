@@ -1,0 +1,82 @@
+const OUTPUT_DIRECTORY = 'screenshots';
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+const SMALLEST_VIEWPORT = { width: 320, height: 568 };
+const VIEWPORTS = [SMALLEST_VIEWPORT, DEFAULT_VIEWPORT, { width: 430, height: 932 }];
+
+async function waitForLayout(page) {
+  await page.evaluate(async () => {
+    // A resize takes one frame to measure and one to redraw a chart at its new width.
+    for (let frameIndex = 0; frameIndex < 4; frameIndex++) await new Promise(requestAnimationFrame);
+  });
+}
+
+async function saveScreenshot(page, { name, variant, viewport }) {
+  await page.setViewportSize(viewport);
+  await waitForLayout(page);
+  await page.screenshot({
+    path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png`,
+    animations: 'disabled',
+  });
+}
+
+function getScrollOverflow() {
+  const scrollers = [...document.querySelectorAll('div')].filter(
+    (element) => getComputedStyle(element).overflowY === 'auto',
+  );
+  return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));
+}
+
+// A browser has no system text size, so this applies AppText's largest multipliers to the DOM.
+function enlargeText() {
+  const FIXED_SIZE_SELECTOR = '[role=img], [role=progressbar], [role=meter], [role=tablist]';
+  const getMultiplier = (fontSize) =>
+    [
+      [40, 1],
+      [30, 1.4],
+      [22, 1.6],
+      [0, 2],
+    ].find(([minimum]) => fontSize >= minimum)[1];
+  const entries = [...document.querySelectorAll('[dir=auto], [dir=auto] span')]
+    .filter((element) => !element.closest(FIXED_SIZE_SELECTOR))
+    .map((element) => {
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return {
+        element,
+        fontSize: parseFloat(fontSize),
+        lineHeight: parseFloat(lineHeight),
+        cssText: element.style.cssText,
+      };
+    });
+  for (const { element, fontSize, lineHeight } of entries) {
+    element.style.fontSize = `${fontSize * getMultiplier(fontSize)}px`;
+    element.style.lineHeight = `${lineHeight * getMultiplier(fontSize)}px`;
+  }
+  globalThis.restoreText = () =>
+    entries.forEach(({ element, cssText }) => (element.style.cssText = cssText));
+}
+
+/**
+ * Saves the current screen as screenshots/VARIANT/NAME.png: dark and light at three sizes, its
+ * whole scrolling length, and with enlarged text.
+ */
+export async function saveScreenshots(page, name) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    for (const viewport of VIEWPORTS) {
+      await saveScreenshot(page, { name, variant: `${colorScheme}-${viewport.width}`, viewport });
+    }
+  }
+  await page.setViewportSize(DEFAULT_VIEWPORT);
+  await waitForLayout(page);
+  const height = DEFAULT_VIEWPORT.height + (await page.evaluate(getScrollOverflow));
+  await saveScreenshot(page, {
+    name,
+    variant: 'full-length',
+    viewport: { ...DEFAULT_VIEWPORT, height },
+  });
+  await page.setViewportSize(DEFAULT_VIEWPORT);
+  await waitForLayout(page);
+  await page.evaluate(enlargeText);
+  await saveScreenshot(page, { name, variant: 'large-text', viewport: DEFAULT_VIEWPORT });
+  await page.evaluate(() => globalThis.restoreText());
+}
