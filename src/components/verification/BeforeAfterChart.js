@@ -1,0 +1,19 @@
+import { BandChart } from '../charts/BandChart';
+
+/** Two raw spectra, drawn with one `calibrationOffsetDb` so that a recalibration shows no change. */
+export function BeforeAfterChart({ beforeBands, afterBands, afterLabel, calibrationOffsetDb }) {
+  const calibrateBands = (bands) => bands.map((levelDb) => levelDb + calibrationOffsetDb);
+  return (
+    <BandChart
+      series={[
+        {
+          label: 'Before',
+          color: 'textMuted',
+          dashPattern: '2 5',
+          bands: calibrateBands(beforeBands),
+        },
+        { label: afterLabel, color: 'accent', bands: calibrateBands(afterBands) },
+      ]}
+    />
+  );
+}

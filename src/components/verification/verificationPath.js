@@ -1,0 +1,3 @@
+export function getVerificationPath({ id, diagnosisId }) {
+  return `/diagnoses/${diagnosisId}/verifications/${id}`;
+}

@@ -1,0 +1,47 @@
+import { getCountermeasure } from '../acoustics/countermeasures';
+import { formatDrop } from './countermeasure';
+import { formatCount, formatDb } from './format';
+import { SURFACE_NAMES } from './predictionReason';
+
+export function formatReadingDuration(durationSec) {
+  return durationSec < 60
+    ? formatCount(Math.round(durationSec), 'second')
+    : formatCount(Math.round(durationSec / 60), 'minute');
+}
+
+/** Returns the list row of a reading. Both `phase`s use Before's calibration offset. */
+export function describeReading(verification, phase) {
+  const { laeqDb, durationSec } = verification[phase];
+  const isOriginal = phase === 'before' && verification.isBeforeOriginal;
+  return {
+    title: phase === 'before' ? 'Before' : 'After',
+    message: `${formatReadingDuration(durationSec)}${isOriginal ? ', from the diagnosis' : ''}`,
+    valueText: formatDb(laeqDb + verification.before.calibrationOffsetDb, 1),
+  };
+}
+
+/** Returns the heading and the three list rows of a verification that waits for its After. */
+export function describeWaitingSteps(verification) {
+  const { countermeasureId, position, before, predictedDeltaDb } = verification;
+  const prediction =
+    predictedDeltaDb === null ? '' : ` Predicted: ${formatDrop(predictedDeltaDb)}.`;
+  return {
+    heading: {
+      title: before ? 'Fit it, then measure again' : 'Measure before you fit it',
+      message: 'Take as many days as you need. This waits on the property’s page.',
+    },
+    before: before
+      ? describeReading(verification, 'before')
+      : { title: 'Before', message: `The ${SURFACE_NAMES[position]} has no reading yet.` },
+    fitting: { title: getCountermeasure(countermeasureId).action },
+    after: { title: 'After', message: `Same spot, same kind of noise.${prediction}` },
+  };
+}
+
+export function describeReadingStep(position) {
+  return {
+    title: `At the ${SURFACE_NAMES[position]}`,
+    message:
+      'Hold the phone at the same spot both times, while the noise that bothers you is there.',
+  };
+}
