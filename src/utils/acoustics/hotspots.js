@@ -1,15 +1,18 @@
-// A spot is `{ position, bands, secondBands, isSkipped }`; its bands are null until measured.
+// A spot is `{ position, holds, isSkipped }`, with the octave bands of each hold in `holds`.
 import { MICROPHONE_FLOOR_DB } from '../dsp/constants';
 import { CORNER_ZONES, getSurfaceOutline, getZone } from '../geometry/surfaceZones';
 import { getPlanarDistance } from '../geometry/vectors';
-import { getMedian } from '../statistics';
+import { getMedian, getPercentile } from '../statistics';
 import { getBandGroupLevelDb, getDominantBand, OCTAVE_CENTRES_HZ } from './bands';
 import { sumLevelsDb } from './decibels';
 
 // With fewer spots, one leak can raise the median that it is compared with.
 export const MIN_SPOT_COUNT = 5;
-export const MAX_HOTSPOT_COUNT = 3;
+const MAX_HOTSPOT_COUNT = 3;
 const HOTSPOT_MIN_EXCESS_DB = 3;
+const MAX_HOLD_DISAGREEMENT_DB = 3;
+// A hold may end this far over the background, in the tail of a passing sound.
+const BACKGROUND_TOLERANCE_DB = 1.5;
 // Loud spots this close are neighbours in a sweep, and hear the same leak.
 const SAME_LEAK_DISTANCE_M = 0.45;
 // The margin over the room's centre that also makes a weak point.
@@ -18,20 +21,33 @@ const WHOLE_SURFACE_MIN_EXCESS_DB = 2;
 const CORNER_BASS_GAIN_DB = 9;
 const WALL_EDGE_BASS_GAIN_DB = 6;
 
-/** Returns the bands of the quieter hold of a measured `spot`, since a passing sound only adds. */
-export function getSpotBands({ bands, secondBands }) {
-  return secondBands && sumLevelsDb(secondBands) < sumLevelsDb(bands) ? secondBands : bands;
+export function isMeasured({ holds }) {
+  return holds.length > 0;
+}
+
+/** Returns the bands of the quietest hold of a measured spot, since a passing sound only adds. */
+export function getSpotBands({ holds }) {
+  const levelsDb = holds.map(sumLevelsDb);
+  return holds[levelsDb.indexOf(Math.min(...levelsDb))];
+}
+
+/** Two holds that disagree show that a sound was passing, and a third settles it. */
+export function hasEnoughHolds({ holds }) {
+  if (holds.length !== 2) return holds.length > 2;
+  return Math.abs(sumLevelsDb(holds[0]) - sumLevelsDb(holds[1])) <= MAX_HOLD_DISAGREEMENT_DB;
 }
 
 export function getSpotLevelDb(spot) {
   return sumLevelsDb(getSpotBands(spot));
 }
 
-/** Returns the level above which a hold could be a hotspot among the measured `spots`. */
+/**
+ * Returns the level above which a hold is louder than the background of the measured `spots`, and
+ * is extended. The lower quartile stays put when traffic has raised half of the spots.
+ */
 export function getLoudLevelDb(spots) {
-  const levelsDb = spots.filter(({ bands }) => bands).map(getSpotLevelDb);
-  // Just under the threshold, so that a hold which ends in the tail of a car is no candidate.
-  return levelsDb.length > 0 ? getMedian(levelsDb) + HOTSPOT_MIN_EXCESS_DB - 1 : Infinity;
+  const levelsDb = spots.filter(isMeasured).map(getSpotLevelDb);
+  return levelsDb.length > 0 ? getPercentile(levelsDb, 25) + BACKGROUND_TOLERANCE_DB : Infinity;
 }
 
 function getBassGainDb(surface, zone) {
@@ -63,7 +79,9 @@ function rankSpots(map) {
   const levelsDb = spots.map(getSpotLevelDb);
   const typicalBassDb = getBandGroupLevelDb(getTypicalBands(spots), 'low');
   // A sound that started during the sweep lifts the second holds, and this one with them.
-  const comparisonDb = comparisonBands ? sumLevelsDb(comparisonBands) : -Infinity;
+  const comparisonDb = comparisonBands
+    ? sumLevelsDb(comparisonBands) - BACKGROUND_TOLERANCE_DB
+    : -Infinity;
   return spots
     .map((spot, spotIndex) => {
       const bands = getSpotBands(spot);
@@ -84,7 +102,7 @@ function rankSpots(map) {
 
 /**
  * Returns the loudest spot of each leak of a fully measured `map`, the strongest first. Each is a
- * hotspot once it has a second hold, and a candidate until then.
+ * hotspot once it has enough holds, and a candidate until then.
  */
 export function findLeaks(map) {
   const leaks = [];
@@ -108,11 +126,11 @@ export function findComparisonSpotIndex(spots, position) {
 }
 
 function classifyMapWithoutHotspots(spots, roomLevelDb) {
-  const firstLevelsDb = spots.map(({ bands }) => sumLevelsDb(bands));
+  const firstLevelsDb = spots.map(({ holds }) => sumLevelsDb(holds[0]));
   const loudestDb = Math.max(...firstLevelsDb);
   const medianDb = getMedian(firstLevelsDb);
   if (loudestDb < MICROPHONE_FLOOR_DB + HOTSPOT_MIN_EXCESS_DB) return 'tooQuiet';
-  const hadCandidate = spots.some(({ secondBands, isSkipped }) => secondBands || isSkipped);
+  const hadCandidate = spots.some(({ holds, isSkipped }) => holds.length > 1 || isSkipped);
   const isOverRoom = roomLevelDb !== null && medianDb - roomLevelDb >= WHOLE_SURFACE_MIN_EXCESS_DB;
   return isOverRoom && !hadCandidate ? 'even' : 'noClearLeak';
 }
@@ -122,7 +140,7 @@ function classifyMapWithoutHotspots(spots, roomLevelDb) {
  * "even", "noClearLeak" or "tooQuiet". `roomLevelDb` is the level at the room's centre, or null.
  */
 export function evaluateMap(map, roomLevelDb) {
-  const hotspots = findLeaks(map).filter(({ spotIndex }) => map.spots[spotIndex].secondBands);
+  const hotspots = findLeaks(map).filter(({ spotIndex }) => hasEnoughHolds(map.spots[spotIndex]));
   return {
     finding: hotspots.length > 0 ? 'hotspots' : classifyMapWithoutHotspots(map.spots, roomLevelDb),
     dominantBand: getDominantBand(getTypicalBands(map.spots)),

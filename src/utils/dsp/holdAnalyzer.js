@@ -5,7 +5,7 @@ import { createLevelStream } from './levelStream';
 
 const WINDOW_SEC = 2;
 // Longer than a car takes to pass.
-const MAX_HOLD_SEC = 12;
+const MAX_HOLD_SEC = 15;
 // The 2 s median of a steady noise varies by a few tenths of a decibel.
 const STEADY_RANGE_DB = 1.5;
 

@@ -1,22 +1,29 @@
 import { invertRotation, rotateVector } from './orientation';
-import { addVectors, getLength, interpolateVectors, subtractVectors, ZERO_VECTOR } from './vectors';
+import {
+  addVectors,
+  getLength,
+  interpolateVectors,
+  scaleVector,
+  subtractVectors,
+  ZERO_VECTOR,
+} from './vectors';
 
 // Above the gravity that a degree of tilt error leaks, and below the 0.9 m/s² peak of a 0.3 m move
 // in 1.4 s.
-const MOVE_THRESHOLD_M_PER_SEC2 = 0.2;
-// Cuts the 8 to 12 Hz tremor of a hand to about a fifth.
-const SMOOTHING_SEC = 0.08;
+const MOVE_THRESHOLD_M_PER_SEC2 = 0.18;
+// A mean over this time spans two cycles of a hand's 8 to 12 Hz tremor, and cancels it.
+const SMOOTHING_SEC = 0.2;
 const BIAS_AVERAGING_SEC = 1.5;
 // A move starts this long before its acceleration passes the threshold.
-const PRE_ROLL_SEC = 0.2;
+const PRE_ROLL_SEC = 0.3;
 // Longer than the time that acceleration spends near zero in the middle of a move.
-const SETTLE_SEC = 0.35;
+const SETTLE_SEC = 0.45;
 // The error of double integration reaches about 10 cm at 2 s and 20 cm at 3 s.
 const MAX_MOVE_SEC = 2.5;
 const MAX_SAMPLE_GAP_SEC = 0.2;
 // The speed that sensor errors can explain at the end of a move: a base, plus a rate per second.
-const RESIDUAL_SPEED_M_PER_SEC = 0.08;
-const RESIDUAL_ACCELERATION_M_PER_SEC2 = 0.1;
+const RESIDUAL_SPEED_M_PER_SEC = 0.1;
+const RESIDUAL_ACCELERATION_M_PER_SEC2 = 0.12;
 
 /** Returns `motion` advanced from one sample to the next, by the trapezoidal rule. */
 function integrateMotion(motion, lastSample, sample) {
@@ -40,6 +47,16 @@ function integrateSamples(samples) {
   return motion;
 }
 
+function getSmoothedAcceleration(samples) {
+  const startSec = samples.at(-1).timeSec - SMOOTHING_SEC;
+  const lastSamples = samples.filter(({ timeSec }) => timeSec > startSec);
+  const sum = lastSamples.reduce(
+    (total, { acceleration }) => addVectors(total, acceleration),
+    ZERO_VECTOR,
+  );
+  return scaleVector(sum, 1 / lastSamples.length);
+}
+
 /** A move ends at rest, so its final velocity is the integral of a constant error. Removes it. */
 function getCorrectedDisplacement({ displacement, velocity, durationSec }) {
   return addVectors(displacement, velocity, -durationSec / 2);
@@ -59,7 +76,6 @@ function isCoasting({ velocity, peakSpeed, durationSec }) {
 export function createMoveTracker() {
   let recentSamples = [];
   let bias = ZERO_VECTOR;
-  let smoothedAcceleration = ZERO_VECTOR;
   let quietSec = 0;
   let restPosition = ZERO_VECTOR;
   // The move in progress, and a copy of it from when its acceleration last exceeded the threshold.
@@ -99,9 +115,7 @@ export function createMoveTracker() {
       return;
     }
 
-    const smoothing = stepSec / (SMOOTHING_SEC + stepSec);
-    smoothedAcceleration = interpolateVectors(smoothedAcceleration, worldAcceleration, smoothing);
-    const isQuiet = getLength(smoothedAcceleration) < MOVE_THRESHOLD_M_PER_SEC2;
+    const isQuiet = getLength(getSmoothedAcceleration(recentSamples)) < MOVE_THRESHOLD_M_PER_SEC2;
     quietSec = isQuiet ? quietSec + stepSec : 0;
     if (!isLost) trackMove();
     if (!motion) {

@@ -1,5 +1,11 @@
 import { createSlice, original } from '@reduxjs/toolkit';
-import { findComparisonSpotIndex, findLeaks, MIN_SPOT_COUNT } from '../acoustics/hotspots';
+import {
+  findComparisonSpotIndex,
+  findLeaks,
+  hasEnoughHolds,
+  isMeasured,
+  MIN_SPOT_COUNT,
+} from '../acoustics/hotspots';
 import { getPlanarDistance } from '../geometry/vectors';
 
 // "tracked" follows the phone. "compass" and "tap" mark the spots first and then measure each.
@@ -32,11 +38,11 @@ const mapDraftSlice = createSlice({
       history: [],
     }),
     discardMap: () => null,
-    addSpot(draft, { payload: { position, bands = null } }) {
+    addSpot(draft, { payload: { position, bands } }) {
       const { spots, hasAllSpots } = original(draft);
       if (hasAllSpots || !isNewPosition(spots, position)) return;
       pushHistory(draft);
-      draft.spots.push({ position, bands, secondBands: null, isSkipped: false });
+      draft.spots.push({ position, holds: bands ? [bands] : [], isSkipped: false });
       draft.hasAllSpots = draft.spots.length === MAX_SPOT_COUNT;
     },
     finishSpots(draft) {
@@ -48,9 +54,8 @@ const mapDraftSlice = createSlice({
     recordHold(draft, { payload: bands }) {
       const { name, spotIndex } = getMapStep(original(draft));
       pushHistory(draft);
-      if (name === 'measure') draft.spots[spotIndex].bands = bands;
-      if (name === 'confirm') draft.spots[spotIndex].secondBands = bands;
       if (name === 'compare') draft.comparisonBands = bands;
+      else draft.spots[spotIndex].holds.push(bands);
     },
     /** Leaves the current candidate unconfirmed, so that it is no hotspot. */
     skipCandidate(draft) {
@@ -84,11 +89,11 @@ export const {
 export function getMapStep(draft) {
   const { mode, spots, hasAllSpots, comparisonBands } = draft;
   if (!hasAllSpots) return { name: mode === 'tracked' ? 'sweep' : 'mark' };
-  const unmeasuredIndex = spots.findIndex(({ bands }) => !bands);
+  const unmeasuredIndex = spots.findIndex((spot) => !isMeasured(spot));
   if (unmeasuredIndex >= 0) return { name: 'measure', spotIndex: unmeasuredIndex };
 
   const leaks = findLeaks(draft);
-  const candidate = leaks.find(({ spotIndex }) => !spots[spotIndex].secondBands);
+  const candidate = leaks.find(({ spotIndex }) => !hasEnoughHolds(spots[spotIndex]));
   if (candidate) return { name: 'confirm', spotIndex: candidate.spotIndex };
   if (leaks.length === 0 || comparisonBands) return { name: 'review' };
   return { name: 'compare', spotIndex: findComparisonSpotIndex(spots, leaks.at(-1).position) };

@@ -3,7 +3,7 @@
 // Its spots are `{ position, levelDb }`, and its hotspots have a `position`, the strongest first.
 import { getDominantBand } from '../acoustics/bands';
 import { roundDb } from '../acoustics/decibels';
-import { evaluateMap, getSpotBands, getSpotLevelDb } from '../acoustics/hotspots';
+import { evaluateMap, getSpotBands, getSpotLevelDb, isMeasured } from '../acoustics/hotspots';
 import { SURFACES } from '../geometry/surfaceZones';
 
 const CENTIMETRES_PER_M = 100;
@@ -18,8 +18,8 @@ export function getDraftMap(draft, { isFinished, roomLevelDb, calibrationOffsetD
   const { surface, mode } = draft;
   const spots = draft.spots.map((spot) => ({
     position: spot.position,
-    levelDb: spot.bands && getSpotLevelDb(spot),
-    dominantBand: spot.bands && getDominantBand(getSpotBands(spot)),
+    levelDb: isMeasured(spot) ? getSpotLevelDb(spot) : null,
+    dominantBand: isMeasured(spot) ? getDominantBand(getSpotBands(spot)) : null,
   }));
   const map = { surface, mode, calibrationOffsetDb, spots };
   if (!isFinished) return { ...map, finding: null, dominantBand: null, hotspots: [] };

@@ -2,24 +2,23 @@ import { getLoudLevelDb } from '../acoustics/hotspots';
 import { LEAD_IN_SEC } from '../dsp/constants';
 import { createHoldAnalyzer } from '../dsp/holdAnalyzer';
 
-// How long a loud hold must stay steady. A second hold outlasts the peak of a passing car.
-const FIRST_HOLD_STEADY_SEC = 4;
-const SECOND_HOLD_STEADY_SEC = 6;
+// How long a loud hold must stay steady, by step. A confirmation outlasts the peak of a passing
+// car. The comparison spot was quiet before, so it waits longest for the background to return.
+const STEADY_SEC_BY_STEP = { sweep: 4, measure: 4, confirm: 6, compare: 15 };
 
-/** Returns the analyzer of the next hold, given the `spots` so far. */
-export function createNextHold({ sampleRateHz, fullScaleDb, spots, isSecondHold = false }) {
+/** Returns the analyzer of the next hold of the step `stepName`, given the `spots` so far. */
+export function createNextHold({ sampleRateHz, fullScaleDb, spots, stepName }) {
   return createHoldAnalyzer({
     sampleRateHz,
     fullScaleDb,
     loudLevelDb: getLoudLevelDb(spots),
-    steadySec: isSecondHold ? SECOND_HOLD_STEADY_SEC : FIRST_HOLD_STEADY_SEC,
+    steadySec: STEADY_SEC_BY_STEP[stepName],
   });
 }
 
 /** Measures the one spot that the map's `step` names. The lead-in holds the tap that started it. */
 export function createSpotAnalyzer({ sampleRateHz, fullScaleDb, spots, step }) {
-  const isSecondHold = step.name !== 'measure';
-  const hold = createNextHold({ sampleRateHz, fullScaleDb, spots, isSecondHold });
+  const hold = createNextHold({ sampleRateHz, fullScaleDb, spots, stepName: step.name });
   let remainingLeadInLength = Math.round(LEAD_IN_SEC * sampleRateHz);
 
   function addSamples(samples) {

@@ -41,7 +41,10 @@ export function createSweepAnalyzer(options) {
     if (!isNewPosition(spots, position)) return 'measured';
     // Following the holds cancels the slow drift of the tracked depth.
     surfaceDepthM = (surfaceDepthM + position[2]) / 2;
-    hold = { analyzer: createNextHold({ sampleRateHz, fullScaleDb, spots }), position };
+    hold = {
+      analyzer: createNextHold({ sampleRateHz, fullScaleDb, spots, stepName: 'sweep' }),
+      position,
+    };
     return 'holding';
   }
 
