@@ -9,7 +9,7 @@ export function BeforeAfterChart({ beforeBands, afterBands, afterLabel, calibrat
         {
           label: 'Before',
           color: 'textMuted',
-          dashPattern: '2 5',
+          dashPattern: [1, 5],
           bands: calibrateBands(beforeBands),
         },
         { label: afterLabel, color: 'accent', bands: calibrateBands(afterBands) },

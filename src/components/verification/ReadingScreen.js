@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useCapture } from '../../hooks/useCapture';
 import { LONG_READING_SEC, STANDARD_READING_SEC } from '../../utils/acoustics/verification';
 import { createPositionAnalyzer } from '../../utils/dsp/positionAnalyzer';
+import { describeStepFailure, STEP_TEXTS } from '../../utils/wording/diagnosisSteps';
 import { describeReadingStep, formatReadingDuration } from '../../utils/wording/verificationSteps';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -22,7 +23,7 @@ const DURATION_OPTIONS = [STANDARD_READING_SEC, LONG_READING_SEC].map((durationS
 
 /** Takes the Before or After reading at `position`. An overloaded reading is refused. */
 export function ReadingScreen({ phase, initialDurationSec, position, onComplete, onClose }) {
-  const capture = useCapture(`verification:${phase}:${position}`);
+  const capture = useCapture(`verification:${phase}-${position}`);
   const [durationSec, setDurationSec] = useState(initialDurationSec);
   const [isOverloaded, setIsOverloaded] = useState(false);
   const isRunning = capture.status === 'running';
@@ -55,8 +56,7 @@ export function ReadingScreen({ phase, initialDurationSec, position, onComplete,
         <Notice
           tone="warning"
           icon={TriangleAlert}
-          title="Too loud for the microphone"
-          message="Something knocked the phone, or the sound is too loud to measure. Turn it down and retry."
+          {...describeStepFailure(position, 'overloaded')}
           isAnnounced
         />
       )}
@@ -64,7 +64,7 @@ export function ReadingScreen({ phase, initialDurationSec, position, onComplete,
         <>
           <CaptureRing liveStore={capture.liveStore} />
           <AppText color="textMuted" isCentred>
-            Listening. Please stay quiet.
+            {STEP_TEXTS[position].hint}
           </AppText>
           <RoomDrawing stepId={position} />
         </>

@@ -1,5 +1,6 @@
 import { getCountermeasure } from '../acoustics/countermeasures';
 import { formatDrop } from './countermeasure';
+import { POSITION_LABELS } from './diagnosis';
 import { formatCount, formatDb } from './format';
 import { SURFACE_NAMES } from './predictionReason';
 
@@ -39,9 +40,12 @@ export function describeWaitingSteps(verification) {
 }
 
 export function describeReadingStep(position) {
+  const spot =
+    position === 'centre'
+      ? 'at chest height'
+      : `a hand’s width from the ${SURFACE_NAMES[position]}`;
   return {
-    title: `At the ${SURFACE_NAMES[position]}`,
-    message:
-      'Hold the phone at the same spot both times, while the noise that bothers you is there.',
+    title: POSITION_LABELS[position],
+    message: `Hold your phone ${spot}, at the same spot both times, while the noise is there.`,
   };
 }
