@@ -5,10 +5,14 @@ import { createAudioSource } from './audioSource';
 import { createBackButton } from './backButton';
 import { createCameraSource } from './cameraSource';
 import { createClock } from './clock';
+import { createFilePicker } from './filePicker';
+import { createFileSharing } from './fileSharing';
+import { createFileSystem } from './fileSystem';
 import { createHaptics } from './haptics';
 import { createKeepAwake } from './keepAwake';
 import { openSettings } from './openSettings';
 import { createPoseSource } from './poseSource';
+import { createPrinter } from './printer';
 import { createStorage } from './storage';
 
 export function createDeviceServices() {
@@ -20,10 +24,14 @@ export function createDeviceServices() {
     backButton: createBackButton(),
     cameraSource: createCameraSource(),
     clock: createClock(),
+    filePicker: createFilePicker(),
+    fileSharing: createFileSharing(),
+    fileSystem: createFileSystem(),
     haptics: createHaptics(),
     keepAwake: createKeepAwake(),
     openSettings,
     poseSource: createPoseSource(),
+    printer: createPrinter(),
     storage: createStorage(),
   };
 }

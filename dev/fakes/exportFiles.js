@@ -1,0 +1,87 @@
+import { waitForDelay } from './clock';
+
+/**
+ * In-memory `fileSystem`, `printer`, `filePicker` and `fileSharing` over one map of files. A "PDF"
+ * holds the HTML that was printed. `dialogs` stands in for the system's user interface:
+ * `showSharedFile(file)`, and `chooseFileText()`, which resolves to text, or null to cancel.
+ * Tests inject faults through each service's `behaviour`.
+ */
+export function createFakeExportFiles({ clock, dialogs }) {
+  const files = new Map();
+  let fileCount = 0;
+
+  function addFile(directoryName, fileName, text) {
+    const uri = `file:///cache/${directoryName}/${++fileCount}/${fileName}`;
+    files.set(uri, { text, modifiedAtMs: clock.now() });
+    return uri;
+  }
+
+  async function simulateCall({ behaviour }) {
+    await waitForDelay(clock, behaviour.delayMs);
+    if (behaviour.failureCount === 0) return;
+    behaviour.failureCount--;
+    throw new Error('The fake service failed because of failureCount.');
+  }
+
+  const createBehaviour = () => ({ delayMs: 0, failureCount: 0 });
+
+  const fileSystem = {
+    async writeExportFile({ fileName, text }) {
+      await simulateCall(fileSystem);
+      return addFile('Exports', fileName, text);
+    },
+    async moveToExportFile({ fileName, uri }) {
+      const exportUri = await fileSystem.writeExportFile({ fileName, text: files.get(uri).text });
+      files.delete(uri);
+      return exportUri;
+    },
+    getByteCount: async (uri) => new TextEncoder().encode(files.get(uri).text).length,
+    async readText(uri) {
+      await simulateCall(fileSystem);
+      return files.get(uri).text;
+    },
+    async deleteFile(uri) {
+      files.delete(uri);
+    },
+    async deleteExportFiles({ modifiedBeforeMs = Infinity } = {}) {
+      for (const [uri, { modifiedAtMs }] of files) {
+        if (modifiedAtMs < modifiedBeforeMs) files.delete(uri);
+      }
+    },
+    behaviour: createBehaviour(),
+    files,
+  };
+
+  const printer = {
+    async printToPdf(html) {
+      await simulateCall(printer);
+      return addFile('Print', 'output.pdf', html);
+    },
+    behaviour: createBehaviour(),
+  };
+
+  const filePicker = {
+    async pickFile() {
+      await simulateCall(filePicker);
+      const text = filePicker.queuedTexts.shift() ?? (await dialogs.chooseFileText());
+      return text === null ? null : addFile('DocumentPicker', 'copy.json', text);
+    },
+    behaviour: createBehaviour(),
+    queuedTexts: [],
+  };
+
+  const fileSharing = {
+    async shareFile(options) {
+      await simulateCall(fileSharing);
+      const fileName = options.uri.split('/').at(-1);
+      // A bundled asset, such as the test sound, has no entry in `files`.
+      const file = { ...options, fileName, text: files.get(options.uri)?.text };
+      fileSharing.sharedFiles.push(file);
+      dialogs.showSharedFile(file);
+    },
+    behaviour: createBehaviour(),
+    sharedFiles: [],
+  };
+
+  return { filePicker, fileSharing, fileSystem, printer };
+}
