@@ -51,7 +51,7 @@ export const ROUTES = [
         ],
       },
       { path: '/compare', Component: CompareSelectionScreen },
-      { path: '/compare/:diagnosisIds', Component: CompareScreen },
+      { path: '/compare/table', Component: CompareScreen },
       ...SETTINGS_ROUTES,
       ...TEST_SOUND_ROUTES,
     ],

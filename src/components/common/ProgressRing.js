@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Circle from 'react-native-progress/Circle';
+import { ProgressCircle } from 'react-native-progress/Circle';
 
 import { useTheme } from '../../hooks/useTheme';
 
@@ -17,8 +17,7 @@ export function ProgressRing({
   return (
     <View style={[styles.ring, { width: size, height: size }, style]} {...viewProps}>
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Circle
-          animated={false}
+        <ProgressCircle
           progress={progress}
           size={size}
           thickness={thickness}

@@ -3,7 +3,8 @@ import { calculateIsolation, calculateScore, calculateScoreRange, getGrade } fro
 import { classifyWall } from './wallClass';
 import { findWeakPoint } from './weakPoint';
 
-function getIsolation({ centre, neighbour }) {
+/** Returns the isolation term, or null without both the centre and the neighbour reading. */
+export function getIsolation({ centre, neighbour }) {
   if (!centre || !neighbour) return null;
   return calculateIsolation({ centreDb: centre.laeqDb, neighbourDb: neighbour.laeqDb });
 }

@@ -50,3 +50,10 @@ export const selectPropertySummaries = createLatestSelector(
 export function selectPropertySummary(state, propertyId) {
   return selectPropertySummaries(state).find(({ property }) => property.id === propertyId);
 }
+
+/** The diagnoses chosen for Compare that still exist, in the order they were chosen. */
+export const selectComparedDiagnoses = createLatestSelector(
+  [(state) => state.propertyList.comparedIds, selectSavedDiagnoses],
+  (comparedIds, savedDiagnoses) =>
+    comparedIds.flatMap((comparedId) => savedDiagnoses.filter(({ id }) => id === comparedId)),
+);
