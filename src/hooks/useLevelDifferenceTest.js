@@ -1,0 +1,61 @@
+import { useState } from 'react';
+
+import { compareSides } from '../utils/acoustics/levelDifference';
+import { createTestSignalAnalyzer } from '../utils/dsp/testSignalAnalyzer';
+import { createRecordId } from '../utils/store/records';
+import { formatTimestamp } from '../utils/wording/format';
+import { useCapture } from './useCapture';
+import { useServices } from './useServices';
+
+const INITIAL_STATE = { step: 'setup', sourceResult: null, test: null, errorCode: null };
+
+/**
+ * The guided wall test of one diagnosis. `step` goes "setup", "source", "receiver", "result".
+ * When the receiver side hears nothing, "confirmSilence" comes before "result", because a signal
+ * that has stopped looks the same as a very good wall. `test` is the unsaved record.
+ */
+export function useLevelDifferenceTest(diagnosisId) {
+  const { clock } = useServices();
+  const [surface, setSurface] = useState('wall');
+  const [{ step, sourceResult, test, errorCode }, setState] = useState(INITIAL_STATE);
+  const capture = useCapture(`levelDifference:${step}`);
+  const updateState = (changes) => setState((state) => ({ ...state, ...changes }));
+
+  function completeReceiverSide(receiverResult) {
+    const { bandDifferences, errorCode } = compareSides(sourceResult, receiverResult);
+    if (errorCode) return updateState({ errorCode });
+    const createdAt = formatTimestamp(clock.now());
+    updateState({
+      step: bandDifferences.every((band) => band.isLowerBound) ? 'confirmSilence' : 'result',
+      test: { id: createRecordId(), diagnosisId, createdAt, surface, bandDifferences },
+    });
+  }
+
+  function completeSide(result) {
+    if (result.errorCode) updateState({ errorCode: result.errorCode });
+    else if (step === 'source') updateState({ step: 'receiver', sourceResult: result });
+    else completeReceiverSide(result);
+  }
+
+  function startListening() {
+    updateState({ errorCode: null });
+    capture.startCapture({
+      createAnalyzer: (options) => createTestSignalAnalyzer({ ...options, side: step }),
+      onComplete: completeSide,
+    });
+  }
+
+  return {
+    step,
+    surface,
+    test,
+    errorCode,
+    capture,
+    setSurface,
+    startListening,
+    finishSetup: () => updateState({ step: 'source' }),
+    acceptSilence: () => updateState({ step: 'result' }),
+    rejectSilence: () => updateState({ step: 'receiver', test: null, errorCode: 'signalLost' }),
+    restartTest: () => setState(INITIAL_STATE),
+  };
+}
