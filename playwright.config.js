@@ -18,7 +18,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'UTC',
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
   },
   // The same flows run in both projects; the second also photographs every checked screen.
   projects: [{ name: 'flows' }, { name: 'screenshots' }],

@@ -22,6 +22,7 @@ function createAppDriver(page, isScreenshotRun) {
   const driver = {
     async openApp(scenarioId = 'concrete') {
       await page.goto(`/?test&scenario=${scenarioId}`, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
+      await page.addStyleTag({ content: '.__expo_fast_refresh { display: none !important; }' });
       await page.getByRole('heading').first().waitFor();
     },
     /** Presses the control whose spoken label is `label`; in a dialog, the dialog's own. */

@@ -1,22 +1,33 @@
 const OUTPUT_DIRECTORY = 'screenshots';
-const DEFAULT_VIEWPORT = { width: 390, height: 844 };
-const SMALLEST_VIEWPORT = { width: 320, height: 568 };
-const VIEWPORTS = [SMALLEST_VIEWPORT, DEFAULT_VIEWPORT, { width: 430, height: 932 }];
+const DEFAULT_VIEWPORT = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
+const VIEWPORTS = [
+  { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+  DEFAULT_VIEWPORT,
+  { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
+];
 
-async function waitForLayout(page) {
+const devtoolsSessions = new WeakMap();
+
+async function resizePage(page, { width, height, insets }) {
+  if (!devtoolsSessions.has(page))
+    devtoolsSessions.set(page, await page.context().newCDPSession(page));
+  await devtoolsSessions.get(page).send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize({ width, height });
   await page.evaluate(async () => {
-    // A resize takes one frame to measure and one to redraw a chart at its new width.
+    await new Promise(requestAnimationFrame);
+    // The safe-area library reads its insets at the end of a CSS transition.
+    document
+      .getAnimations()
+      .filter(({ transitionProperty }) => transitionProperty)
+      .forEach((transition) => transition.finish());
+    // One frame measures and the next redraws a chart at its new width.
     for (let frameIndex = 0; frameIndex < 4; frameIndex++) await new Promise(requestAnimationFrame);
   });
 }
 
 async function saveScreenshot(page, { name, variant, viewport }) {
-  await page.setViewportSize(viewport);
-  await waitForLayout(page);
-  await page.screenshot({
-    path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png`,
-    animations: 'disabled',
-  });
+  await resizePage(page, viewport);
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${variant}/${name}.png` });
 }
 
 function getScrollOverflow() {
@@ -66,16 +77,14 @@ export async function saveScreenshots(page, name) {
       await saveScreenshot(page, { name, variant: `${colorScheme}-${viewport.width}`, viewport });
     }
   }
-  await page.setViewportSize(DEFAULT_VIEWPORT);
-  await waitForLayout(page);
+  await resizePage(page, DEFAULT_VIEWPORT);
   const height = DEFAULT_VIEWPORT.height + (await page.evaluate(getScrollOverflow));
   await saveScreenshot(page, {
     name,
     variant: 'full-length',
     viewport: { ...DEFAULT_VIEWPORT, height },
   });
-  await page.setViewportSize(DEFAULT_VIEWPORT);
-  await waitForLayout(page);
+  await resizePage(page, DEFAULT_VIEWPORT);
   await page.evaluate(enlargeText);
   await saveScreenshot(page, { name, variant: 'large-text', viewport: DEFAULT_VIEWPORT });
   await page.evaluate(() => globalThis.restoreText());

@@ -54,6 +54,8 @@ const styles = StyleSheet.create({
     paddingVertical: 12,
     borderWidth: 1.5,
     borderRadius: 16,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
     fontFamily: FONT_FAMILIES.medium,
     fontSize: 16,
   },

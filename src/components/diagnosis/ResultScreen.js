@@ -130,5 +130,5 @@ export function ResultScreen() {
 }
 
 const styles = StyleSheet.create({
-  headline: { flexGrow: 1, flexBasis: 170 },
+  headline: { flexGrow: 1, flexBasis: 130 },
 });

@@ -88,7 +88,7 @@ export function StepStatus({ stepId, step }) {
               label="Not started"
               progress={0}
               valueText={String(maxDurationSec)}
-              caption={isImpulse ? 'seconds at most' : 'seconds'}
+              caption="seconds"
               size={ringSize}
             />
           }

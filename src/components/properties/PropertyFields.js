@@ -20,7 +20,7 @@ export function PropertyFields({ form }) {
       <TextField
         label="Room"
         isOptional
-        placeholder="Bedroom"
+        placeholder="Such as “Bedroom”"
         returnKeyType="done"
         {...getFieldProps('roomLabel')}
       />

@@ -6,13 +6,14 @@ import {
   loadStarted,
   loadSucceeded,
 } from './recordsSlice';
-import { selectRecords } from './selectors';
+import { selectLoadStatus, selectRecords } from './selectors';
+import { StorageError } from './storageError';
 
 /** Reads storage. redux-persist starts only after a valid read, so a failure writes nothing. */
 export function loadRecords() {
   return (dispatch, getState, { engine, enqueueTask, startPersistor }) =>
     enqueueTask(async () => {
-      if (getState().records.loadStatus === 'loaded') return;
+      if (selectLoadStatus(getState()) === 'loaded') return;
       dispatch(loadStarted());
       try {
         await engine.load();
@@ -33,6 +34,9 @@ export function loadRecords() {
 export function commitChange(applyChange) {
   return (dispatch, getState, { engine, enqueueTask, flushPersistor }) =>
     enqueueTask(async () => {
+      if (selectLoadStatus(getState()) !== 'loaded') {
+        throw new StorageError('writeFailed', 'commitChange was called before a load succeeded');
+      }
       dispatch(changeStaged(applyChange(selectRecords(getState()))));
       await flushPersistor();
       const writeError = engine.getLastWriteError();

@@ -22,7 +22,7 @@ export const STEP_TEXTS = {
   knock: {
     title: 'Knock on the wall',
     instruction:
-      'Hold the bottom of your phone within 5 cm of that wall. Knock beside it three times, a second apart, with the soft side of your fist.',
+      'Hold the bottom of your phone within 5\u00a0cm of that wall. Knock beside it three times, a second apart, with the soft side of your fist.',
     hint: 'Knock three times',
   },
   clap: {

@@ -1,0 +1,15 @@
+import { propertyFormSchema, suggestPropertyName } from './propertyForm';
+
+test.each([
+  ['60 letters', 'a'.repeat(60), true],
+  ['60 emoji', '🏠'.repeat(60), true],
+  ['60 letters between spaces', ` ${'a'.repeat(60)} `, true],
+  ['61 letters', 'a'.repeat(61), false],
+  ['a full-width space', '\u3000', false],
+])('the validity of a name of %s is right', (_, name, isExpectedValid) => {
+  expect(propertyFormSchema.isValidSync({ name })).toBe(isExpectedValid);
+});
+
+test('the suggested name skips one that is in use', () => {
+  expect(suggestPropertyName([{ name: 'Viewing 2' }])).toBe('Viewing 3');
+});

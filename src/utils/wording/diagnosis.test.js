@@ -1,0 +1,125 @@
+import { addSampleDiagnosis } from '../../../dev/sampleRecords';
+import { CONCRETE_ROOM, STREET_SIDE_ROOM, THIN_WALL_ROOM } from '../../../dev/scenarios/rooms';
+import { buildDiagnosisViews } from '../store/diagnosisViews';
+import { EMPTY_RECORDS } from '../store/records';
+import { getAgentQuestions } from './agentQuestions';
+import { buildComparison } from './comparison';
+import { describeScoreRange, getHeadline } from './diagnosis';
+import { getEvidence } from './evidence';
+
+function createDiagnosis(room, name = 'Flat', options = {}) {
+  return buildDiagnosisViews(
+    addSampleDiagnosis(EMPTY_RECORDS, { id: name, name, room, ...options }),
+  )[0];
+}
+
+function withLevel(room, position, levelDb) {
+  return { ...room, positions: { ...room.positions, [position]: { levelDb, spectrum: 'room' } } };
+}
+
+function withWallTest(diagnosis, differenceDb, isLowerBound = false) {
+  const bandDifferences = [500, 1000, 2000].map((centreHz, index) => ({
+    centreHz,
+    differenceDb: differenceDb + 5 * index,
+    isLowerBound,
+  }));
+  return { ...diagnosis, levelDifferenceTests: [{ surface: 'wall', bandDifferences }] };
+}
+
+describe('result', () => {
+  test.each([
+    [CONCRETE_ROOM, 'Solid wall, and no clear weak point'],
+    [STREET_SIDE_ROOM, 'Solid wall, but noise gets in at the window'],
+    [THIN_WALL_ROOM, 'Thin wall, and noise gets in through it'],
+  ])('room %# has the headline of its findings', (room, expectedHeadline) => {
+    expect(getHeadline(createDiagnosis(room))).toBe(expectedHeadline);
+  });
+
+  test('the headline follows a wall test that contradicts the grade', () => {
+    expect(getHeadline(withWallTest(createDiagnosis(CONCRETE_ROOM), 25))).toBe(
+      'The wall test found a thin wall',
+    );
+  });
+
+  test('a quiet neighbour leaves the grade resting on the knock and the clap', () => {
+    expect(getEvidence(createDiagnosis(CONCRETE_ROOM)).message).toMatch(
+      'rests on the knock and the clap',
+    );
+  });
+
+  test('a loud centre is named as lifting the score', () => {
+    expect(getEvidence(createDiagnosis(withLevel(CONCRETE_ROOM, 'centre', 45))).message).toMatch(
+      'lifts the score',
+    );
+  });
+
+  test('an unmeasured knock gives the range of the score', () => {
+    expect(describeScoreRange(createDiagnosis({ ...CONCRETE_ROOM, knock: null }))).toMatch(
+      'from 62 to 85',
+    );
+  });
+
+  test('the first question for the agent is about the weak point', () => {
+    expect(getAgentQuestions(createDiagnosis(STREET_SIDE_ROOM))[0]).toMatch('inner window');
+  });
+});
+
+describe('comparison', () => {
+  const concrete = createDiagnosis(CONCRETE_ROOM, 'Concrete');
+  const thin = createDiagnosis(THIN_WALL_ROOM, 'Thin');
+  const compare = (...diagnoses) => buildComparison(diagnoses, { calibrationOffsetDb: 0 });
+  const getBestFlags = ({ rows }, rowLabel) =>
+    rows.find(({ label }) => label === rowLabel).cells.map(({ isBest }) => isBest);
+
+  test('the verdict names the leader and its main reason', () => {
+    expect(compare(thin, concrete).verdict).toBe(
+      'Concrete leads by 41 points, mainly because its wall is heavier.',
+    );
+  });
+
+  test('scores under 5 points apart are close', () => {
+    const similar = createDiagnosis(withLevel(CONCRETE_ROOM, 'neighbour', 37), 'Similar');
+    expect(compare(concrete, similar).verdict).toMatch('Concrete and Similar are close');
+  });
+
+  test('a lead that an unmeasured step could overturn is qualified', () => {
+    const unknocked = createDiagnosis({ ...CONCRETE_ROOM, knock: null }, 'Unknocked');
+    expect(compare(concrete, unknocked).verdict).toMatch('unmeasured steps could change that');
+  });
+
+  test('a better wall test outweighs a higher score', () => {
+    expect(compare(withWallTest(concrete, 30), withWallTest(thin, 50)).verdict).toMatch(
+      'Thin did better in the wall test',
+    );
+  });
+
+  test('tied values are all best', () => {
+    expect(
+      getBestFlags(compare(concrete, thin, createDiagnosis(STREET_SIDE_ROOM)), 'Wall'),
+    ).toEqual([true, false, true]);
+  });
+
+  test('an unmeasured value never wins', () => {
+    const unknocked = createDiagnosis({ ...CONCRETE_ROOM, knock: null });
+    expect(getBestFlags(compare(unknocked, thin, concrete), 'Wall')).toEqual([false, false, true]);
+  });
+
+  test('a lower bound does not lose to a higher measured wall test', () => {
+    expect(
+      getBestFlags(compare(withWallTest(concrete, 40, true), withWallTest(thin, 45)), 'Wall test'),
+    ).toEqual([false, false]);
+  });
+
+  test('one room saved under two calibrations shows no difference', () => {
+    const recalibrated = createDiagnosis(CONCRETE_ROOM, 'Again', { calibrationOffsetDb: 6 });
+    const { rows } = buildComparison([concrete, recalibrated], { calibrationOffsetDb: 6 });
+    expect(rows.map(({ cells }) => cells[1])).toEqual(rows.map(({ cells }) => cells[0]));
+  });
+
+  test('two diagnoses of one property are told apart by date', () => {
+    const later = createDiagnosis(THIN_WALL_ROOM, 'Concrete', {
+      createdAt: '2027-02-10T12:00:00.000Z',
+    });
+    expect(compare(concrete, later).columns[1].name).toMatch(/^Concrete \(1\d Feb 2027/);
+  });
+});
