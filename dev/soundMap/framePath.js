@@ -1,7 +1,10 @@
 import { rotateVector } from '../../src/utils/geometry/orientation';
 import { MICROPHONE_OFFSET_M } from '../../src/utils/geometry/surfaceTracker';
+import { TYPICAL_SURFACE_SIZES } from '../../src/utils/geometry/surfaceZones';
 import { addVectors, interpolateVectors, subtractVectors } from '../../src/utils/geometry/vectors';
 import { HOLD_DISTANCE_M } from './soundField';
+
+const SCRIPTED_HOLD_COUNT = 14;
 
 /** Returns the edges `{ start, end, lengthM }` of a frame about the origin, clockwise from top left. */
 export function getFrameEdges({ widthM, heightM }) {
@@ -29,6 +32,13 @@ export function getFrameHolds(size, stepM) {
       direction,
     }));
   });
+}
+
+/** Returns the points at which the scripted sweep of `surface` holds. */
+export function getSweepPoints(surface) {
+  const size = TYPICAL_SURFACE_SIZES[surface];
+  const stepM = (2 * (size.widthM + size.heightM)) / SCRIPTED_HOLD_COUNT;
+  return getFrameHolds(size, stepM).map(({ point }) => point);
 }
 
 /** Returns where the centre of an upright phone is when its microphone is held at `point`. */

@@ -1,1 +1,4 @@
-export const SOUND_MAP_ROUTES = [];
+import { SoundMapScreen } from './SoundMapScreen';
+
+// Under /diagnoses/:diagnosisId.
+export const SOUND_MAP_ROUTES = [{ path: 'map', Component: SoundMapScreen }];

@@ -1,5 +1,7 @@
+import { clampValue } from '../statistics';
 import { rotateVector } from './orientation';
-import { addVectors } from './vectors';
+import { getBounds } from './surfaceZones';
+import { addVectors, ZERO_VECTOR } from './vectors';
 
 // expo-camera reports no field of view. A 26 mm equivalent lens, usual on phones, sees 67° along
 // the long side of its frame, and a preview that fills a portrait screen keeps that side whole.
@@ -7,7 +9,9 @@ const HALF_VERTICAL_FIELD_OF_VIEW_TANGENT = Math.tan(((67 / 2) * Math.PI) / 180)
 const NEAR_PLANE_M = 0.1;
 // The cosine of the widest angle between a marking ray and the surface's normal.
 const MIN_INCIDENCE_COSINE = Math.cos((65 * Math.PI) / 180);
-const MIN_VIEWING_DISTANCE_M = 1;
+// Where the compass mode asks the user to stand, and how far back a room lets them.
+export const STANDING_DISTANCE_M = 2;
+const VIEWING_RANGE_M = [1, 4];
 // The share of the view's width and height that a surface takes when it "fills the view".
 const FILLED_WIDTH_RATIO = 0.8;
 const FILLED_HEIGHT_RATIO = 0.42;
@@ -45,11 +49,17 @@ export function getAimedPoint({ position, rotation }) {
   return [x, y, 0];
 }
 
-/** Returns the distance from which a surface of `widthM` by `heightM` fills the `viewport`. */
-export function getViewingDistanceM({ widthM, heightM }, viewport) {
+/**
+ * Returns the `target` and `distanceM` on which to re-centre the camera for a `map`: where its spots
+ * were marked from, or for a tracked sweep, the distance at which they fill the `viewport`.
+ */
+export function getDefaultView({ mode, spots }, viewport) {
+  if (mode !== 'tracked') return { target: ZERO_VECTOR, distanceM: STANDING_DISTANCE_M };
+  const { centre, widthM, heightM } = getBounds(spots.map(({ position }) => position));
   const metresPerPoint = Math.max(
     widthM / (FILLED_WIDTH_RATIO * viewport.width),
     heightM / (FILLED_HEIGHT_RATIO * viewport.height),
   );
-  return Math.max(getFocalLength(viewport) * metresPerPoint, MIN_VIEWING_DISTANCE_M);
+  const distanceM = clampValue(getFocalLength(viewport) * metresPerPoint, ...VIEWING_RANGE_M);
+  return { target: centre, distanceM };
 }

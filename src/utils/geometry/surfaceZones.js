@@ -1,3 +1,5 @@
+import { clampValue } from '../statistics';
+
 // Common sizes in Japanese flats. They scale the modes that do not measure distance.
 export const TYPICAL_SURFACE_SIZES = {
   window: { widthM: 1.7, heightM: 1.2 },
@@ -42,6 +44,13 @@ export function getSurfaceOutline({ mode, surface, spots }) {
   if (spots.length === 0) return null;
   const bounds = getBounds(spots.map(({ position }) => position));
   return Math.min(bounds.widthM, bounds.heightM) >= MIN_OUTLINE_SPAN_M ? bounds : null;
+}
+
+export function clampToOutline(position, { centre, widthM, heightM }) {
+  const [x, y] = [widthM, heightM].map((spanM, axis) =>
+    clampValue(position[axis], centre[axis] - spanM / 2, centre[axis] + spanM / 2),
+  );
+  return [x, y, 0];
 }
 
 function getZoneIndex(offsetM, spanM) {

@@ -10,6 +10,12 @@ import { getPlanarDistance } from '../geometry/vectors';
 
 // "tracked" follows the phone. "compass" and "tap" mark the spots first and then measure each.
 export const MAP_MODES = ['tracked', 'compass', 'tap'];
+// The modes that each sensor capability supports, the preferred one first.
+export const MODES_BY_CAPABILITY = {
+  motion: MAP_MODES,
+  compass: ['compass', 'tap'],
+  none: ['tap'],
+};
 // Enough for a wall at half-metre steps, and small enough to store.
 export const MAX_SPOT_COUNT = 48;
 // Half the advised step between spots, and well over the error of one move.
@@ -70,6 +76,7 @@ const mapDraftSlice = createSlice({
   },
 });
 
+export const selectMapDraft = (state) => state.mapDraft;
 export const mapDraftReducer = mapDraftSlice.reducer;
 export const {
   startMap,

@@ -1,3 +1,5 @@
+import { formatCount, formatSignedDb } from './format';
+
 export const SURFACE_LABELS = { window: 'Window', wall: 'Wall', door: 'Door', other: 'Other' };
 export const SURFACE_NOUNS = { window: 'window', wall: 'wall', door: 'door', other: 'surface' };
 export const PITCH_LABELS = { low: 'Low', mid: 'Mid', high: 'High' };
@@ -26,11 +28,11 @@ export function describeHotspot(hotspot) {
 }
 
 export function formatExcess({ excessDb }) {
-  return `+${Math.round(excessDb)} dB`;
+  return formatSignedDb(excessDb, 0);
 }
 
-export function formatSpotCount(spotCount) {
-  return spotCount === 1 ? '1 spot' : `${spotCount} spots`;
+export function formatMapSummary({ surface, spots }) {
+  return `${SURFACE_LABELS[surface]} · ${formatCount(spots.length, 'spot')}`;
 }
 
 /** Returns the `title` and `detail` of the finding of a finished surface map. */
@@ -39,7 +41,7 @@ export function describeFinding({ finding, surface, dominantBand, hotspots }) {
   switch (finding) {
     case 'hotspots':
       return {
-        title: `Noise gets in at ${hotspots.length === 1 ? '1 place' : `${hotspots.length} places`}`,
+        title: `Noise gets in at ${formatCount(hotspots.length, 'place')}`,
         detail: `Measured twice, and louder than the rest of the ${noun} both times.`,
       };
     case 'even':
@@ -62,6 +64,6 @@ export function describeFinding({ finding, surface, dominantBand, hotspots }) {
 
 /** Returns the spoken summary of a drawn surface `map`. */
 export function describeMap(map) {
-  const summary = `Plan of the ${SURFACE_NOUNS[map.surface]} with ${formatSpotCount(map.spots.length)}`;
+  const summary = `Plan of the ${SURFACE_NOUNS[map.surface]} with ${formatCount(map.spots.length, 'spot')}`;
   return [summary, ...map.hotspots.map(describeHotspot)].join('. ');
 }

@@ -1,0 +1,140 @@
+import { useMemo, useState } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useLiveState } from '../../hooks/useCapture';
+import { useTheme } from '../../hooks/useTheme';
+import { projectPoints } from '../../utils/geometry/projection';
+import { getPlanLayout } from '../../utils/geometry/surfacePlan';
+import { SIZES } from '../../utils/theme';
+import { Row } from '../common/Row';
+import { AnchoredView, getMarkers, MarkerLayer } from './SpotMarker';
+import { SurfacePlan } from './SurfacePlan';
+
+// The preview is the size of the window, raised by this share so that its centre clears the sheet.
+const VIEWPORT_RAISE_RATIO = 0.13;
+const CAMERA_MARKER_SIZE = 26;
+// From this far out, the camera sees enough of the surface to place markers on it.
+const MIN_PULL_BACK_M = 0.5;
+const UNKNOWN_STAGE_SIZE = { width: 0, height: 0 };
+
+/** Returns the frame that the camera preview and its markers share. */
+export function useCameraViewport() {
+  const { width, height } = useWindowDimensions();
+  return { position: 'absolute', left: 0, top: -height * VIEWPORT_RAISE_RATIO, width, height };
+}
+
+/** Returns whether the phone is tracked, and well clear of every spot of `map`. */
+export function useIsPulledBack(poseStore, map) {
+  const surfaceDepthM = Math.max(0, ...map.spots.map(({ position }) => position[2]));
+  return useLiveState(poseStore, ({ microphonePosition }) =>
+    Boolean(microphonePosition && microphonePosition[2] > surfaceDepthM + MIN_PULL_BACK_M),
+  );
+}
+
+/** The markers of `map`, anchored in the camera view, and optionally a reticle at its centre. */
+export function CameraOverlay({ map, poseStore, hasReticle = false }) {
+  const viewport = useCameraViewport();
+  const { cameraPose } = useLiveState(poseStore);
+  const markers = useMemo(() => getMarkers(map, { size: CAMERA_MARKER_SIZE }), [map]);
+  const positions = markers.map(({ position }) => position);
+  return (
+    <View testID="camera-overlay" style={[viewport, styles.overlay]}>
+      {cameraPose && (
+        <MarkerLayer markers={markers} points={projectPoints(positions, cameraPose, viewport)} />
+      )}
+      {hasReticle && (
+        <AnchoredView point={{ x: viewport.width / 2, y: viewport.height / 2 }}>
+          <View style={styles.reticle}>
+            <View style={styles.reticleDot} />
+          </View>
+        </AnchoredView>
+      )}
+    </View>
+  );
+}
+
+function LivePlan({ poseStore, ...planProps }) {
+  const { microphonePosition } = useLiveState(poseStore);
+  return <SurfacePlan {...planProps} phonePosition={microphonePosition} />;
+}
+
+/**
+ * The plan of `map` on a panel over the camera view. With `poseStore` it shows the phone, and with
+ * `onPressPosition` a tap reports the surface position under the finger.
+ */
+export function PlanPanel({ map, targetIndex, poseStore, onPressPosition }) {
+  const { colors } = useTheme();
+  const [size, setSize] = useState(UNKNOWN_STAGE_SIZE);
+  const planProps = { map, targetIndex, width: size.width, height: size.height };
+
+  function reportPosition({ nativeEvent }) {
+    const point = { x: nativeEvent.locationX, y: nativeEvent.locationY };
+    onPressPosition(getPlanLayout(map, size).getPosition(point));
+  }
+
+  return (
+    <View
+      testID="plan-panel"
+      style={styles.panel}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.panelBackground,
+          { backgroundColor: colors.background },
+        ]}
+      />
+      <View style={StyleSheet.absoluteFill}>
+        {poseStore ? (
+          <LivePlan {...planProps} poseStore={poseStore} />
+        ) : (
+          <SurfacePlan {...planProps} />
+        )}
+      </View>
+      {/* A screen reader cannot pick a point, so the sheet offers a grid of spots instead. */}
+      {onPressPosition && (
+        <Pressable
+          testID="plan-touch-area"
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPressIn={reportPosition}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The space between the top bar and the sheet, with floating `buttons` at its foot. */
+export function MapStage({ buttons, children }) {
+  return (
+    <View style={styles.stage}>
+      {children}
+      {buttons && (
+        <Row gap={8} isWrapping style={styles.buttons}>
+          {buttons}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'none' },
+  stage: { flex: 1, justifyContent: 'flex-end', gap: 8, padding: SIZES.gap },
+  buttons: { justifyContent: 'center' },
+  panel: { flex: 1 },
+  panelBackground: { borderRadius: SIZES.cardRadius, opacity: 0.78 },
+  reticle: {
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 26,
+    borderWidth: 3,
+    borderColor: 'white',
+    backgroundColor: 'rgba(0, 0, 0, 0.25)',
+  },
+  reticleDot: { width: 6, height: 6, borderRadius: 3, backgroundColor: 'white' },
+});

@@ -1,0 +1,143 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Scan from 'lucide-react-native/icons/scan';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDiagnosis } from '../../hooks/useDiagnosis';
+import { useNavigation } from '../../hooks/useNavigation';
+import { useSave } from '../../hooks/useSave';
+import { useToast } from '../../hooks/useToast';
+import { getDefaultView } from '../../utils/geometry/projection';
+import { saveSurfaceMap } from '../../utils/store/soundMapActions';
+import { describeFinding, SURFACE_NOUNS } from '../../utils/wording/soundMap';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { ErrorNotice } from '../common/ErrorNotice';
+import { IconButton } from '../common/IconButton';
+import { MapFinding, MapLegend } from './MapFinding';
+import { MapSheet } from './MapSheet';
+import { CameraOverlay, MapStage, PlanPanel, useCameraViewport, useIsPulledBack } from './MapStage';
+
+const ZOOM_STEP_RATIO = 1.12;
+
+/** The plan, or the markers in the camera view: tracked if the phone still is, else re-centred. */
+function ReviewStage({ map, tracking: { tracker, poseStore } }) {
+  const defaultView = getDefaultView(map, useCameraViewport());
+  const isPulledBack = useIsPulledBack(poseStore, map);
+  // The assumed distance of the re-centred camera, or null before a re-centre.
+  const [distanceM, setDistanceM] = useState(null);
+
+  function recentreCamera(nextDistanceM = distanceM ?? defaultView.distanceM) {
+    tracker.recentreCamera(defaultView.target, nextDistanceM);
+    setDistanceM(nextDistanceM);
+  }
+
+  if (distanceM === null && !isPulledBack) {
+    const label = 'Step back and view on camera';
+    return (
+      <MapStage
+        buttons={
+          map.mode !== 'tap' && (
+            <Button
+              label={label}
+              icon={Scan}
+              variant="secondary"
+              isCompact
+              onPress={recentreCamera}
+            />
+          )
+        }
+      >
+        <PlanPanel map={map} />
+      </MapStage>
+    );
+  }
+
+  const buttons = (
+    <>
+      <Button
+        label="Re-centre"
+        spokenLabel={`Re-centre on the middle of the ${SURFACE_NOUNS[map.surface]}`}
+        icon={LocateFixed}
+        variant="secondary"
+        isCompact
+        onPress={recentreCamera}
+      />
+      {distanceM !== null && (
+        <>
+          <Card color="surfaceMuted" style={styles.zoom}>
+            <IconButton
+              label="Make the map smaller"
+              icon={ZoomOut}
+              onPress={() => recentreCamera(distanceM * ZOOM_STEP_RATIO)}
+            />
+            <IconButton
+              label="Make the map larger"
+              icon={ZoomIn}
+              onPress={() => recentreCamera(distanceM / ZOOM_STEP_RATIO)}
+            />
+          </Card>
+          <Button label="Plan" variant="secondary" isCompact onPress={() => setDistanceM(null)} />
+        </>
+      )}
+    </>
+  );
+  return (
+    <>
+      <CameraOverlay map={map} poseStore={poseStore} hasReticle={distanceM !== null} />
+      <MapStage buttons={buttons} />
+    </>
+  );
+}
+
+/** The finished map, what it found, and saving it to the diagnosis. */
+export function ReviewStep({ map, tracking, controls }) {
+  const diagnosis = useDiagnosis();
+  const { goBack } = useNavigation();
+  const showToast = useToast();
+  const { runSave, isSaving, errorMessage } = useSave();
+  const { title } = describeFinding(map);
+  useAnnouncement(title);
+
+  async function saveMap() {
+    const { isSaved } = diagnosis;
+    if (!(await runSave(saveSurfaceMap(diagnosis, map)))) return;
+    showToast(isSaved ? 'Map saved' : 'Map added. Save the diagnosis to keep it.');
+    goBack();
+  }
+
+  const saveLabel = map.hotspots.length > 0 ? 'Save hotspots' : 'Save map';
+  return (
+    <>
+      <ReviewStage map={map} tracking={tracking} />
+      <MapSheet
+        controls={controls}
+        actions={
+          <>
+            <ErrorNotice message={errorMessage} />
+            <Button label={saveLabel} isBusy={isSaving} onPress={saveMap} />
+          </>
+        }
+      >
+        <AppText variant="subheading" role="heading">
+          {title}
+        </AppText>
+        <MapFinding map={map} />
+        <MapLegend map={map} />
+        {diagnosis.soundMaps.some(({ surface }) => surface === map.surface) && (
+          <AppText variant="caption" color="warning">
+            Saving replaces your earlier map of the {SURFACE_NOUNS[map.surface]}.
+          </AppText>
+        )}
+      </MapSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  zoom: { flexDirection: 'row', gap: 0, padding: 0, borderRadius: 22 },
+});

@@ -1,0 +1,71 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useDispatch } from 'react-redux';
+
+import { useCapture, useLiveState } from '../../hooks/useCapture';
+import { getSurfaceOutline, getZone } from '../../utils/geometry/surfaceZones';
+import { recordHold, skipCandidate } from '../../utils/soundMap/mapDraft';
+import { createSpotAnalyzer } from '../../utils/soundMap/spotAnalyzer';
+import { getSpotPrompt, HOLD_PROMPTS } from '../../utils/wording/soundMapSteps';
+import { Button, ButtonRow } from '../common/Button';
+import { CaptureNotice } from '../common/CaptureNotice';
+import { HoldRing, MapPrompt, MapSheet } from './MapSheet';
+import { MapStage, PlanPanel } from './MapStage';
+
+/** One hold at the spot that `step` names: a marked spot, a candidate or the comparison. */
+export function SpotStep({ draft, step, map, controls }) {
+  const dispatch = useDispatch();
+  const capture = useCapture('soundMap:spot');
+  const isExtended = useLiveState(capture.liveStore, (liveState) => liveState?.isExtended);
+  const zone = getZone(map.spots[step.spotIndex].position, getSurfaceOutline(map));
+  const { actionLabel, ...prompt } = getSpotPrompt(step, map, zone);
+  const isRunning = capture.status === 'running';
+
+  function measureSpot() {
+    capture.startCapture({
+      createAnalyzer: (format) => createSpotAnalyzer({ ...format, spots: draft.spots, step }),
+      onComplete: ({ bands }) => dispatch(recordHold(bands)),
+    });
+  }
+
+  const actions = isRunning ? (
+    <Button label="Stop" variant="secondary" onPress={capture.stopCapture} />
+  ) : (
+    <ButtonRow>
+      {step.name === 'confirm' && (
+        <Button
+          label="Skip"
+          spokenLabel="Skip this spot"
+          variant="secondary"
+          onPress={() => dispatch(skipCandidate())}
+        />
+      )}
+      <Button
+        label={capture.status === 'interrupted' ? 'Retry' : actionLabel}
+        onPress={measureSpot}
+      />
+    </ButtonRow>
+  );
+  return (
+    <>
+      <MapStage>
+        <PlanPanel map={map} targetIndex={step.spotIndex} />
+      </MapStage>
+      <MapSheet controls={controls} actions={actions}>
+        <CaptureNotice capture={capture} />
+        {isRunning ? (
+          <MapPrompt
+            leading={
+              <HoldRing
+                liveStore={capture.liveStore}
+                calibrationOffsetDb={map.calibrationOffsetDb}
+              />
+            }
+            {...HOLD_PROMPTS[isExtended ? 'extended' : 'holding']}
+          />
+        ) : (
+          <MapPrompt icon={Smartphone} {...prompt} />
+        )}
+      </MapSheet>
+    </>
+  );
+}

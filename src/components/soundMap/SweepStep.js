@@ -1,0 +1,80 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useDispatch } from 'react-redux';
+
+import { useLiveState } from '../../hooks/useCapture';
+import { useSweep } from '../../hooks/useSweep';
+import { MIN_SPOT_COUNT } from '../../utils/acoustics/hotspots';
+import { finishSpots } from '../../utils/soundMap/mapDraft';
+import { getSweepPrompt, getSweepStartPrompt } from '../../utils/wording/soundMapSteps';
+import { Button, ButtonRow } from '../common/Button';
+import { CaptureNotice } from '../common/CaptureNotice';
+import { HoldRing, MapPrompt, MapSheet } from './MapSheet';
+import { CameraOverlay, MapStage, PlanPanel, useIsPulledBack } from './MapStage';
+
+function RunningPrompt({ map, liveStore }) {
+  const status = useLiveState(liveStore, (liveState) =>
+    liveState?.isExtended ? 'extended' : liveState?.status,
+  );
+  const prompt = getSweepPrompt(status, map) ?? getSweepPrompt('settling', map);
+  const ring = <HoldRing liveStore={liveStore} calibrationOffsetDb={map.calibrationOffsetDb} />;
+  return <MapPrompt leading={ring} {...prompt} />;
+}
+
+/** The tracked sweep: its start, the moves and holds, and the way back after it has stopped. */
+export function SweepStep({ map, tracking, controls }) {
+  const dispatch = useDispatch();
+  const { capture, isLost, startSweep } = useSweep(tracking.tracker);
+  const isPulledBack = useIsPulledBack(tracking.poseStore, map);
+  const { spots } = map;
+  const isRunning = capture.status === 'running';
+  const canFinish = spots.length >= MIN_SPOT_COUNT;
+  const showsCamera = isRunning ? isPulledBack : spots.length === 0;
+  const finishSweep = () => dispatch(finishSpots());
+
+  function renderActions() {
+    if (isRunning) return <Button label="Finish" isDisabled={!canFinish} onPress={finishSweep} />;
+    if (spots.length === 0) return <Button label="Start here" onPress={startSweep} />;
+    return <Button label="I’m back at the start" onPress={() => startSweep(spots[0].position)} />;
+  }
+
+  return (
+    <>
+      {showsCamera && <CameraOverlay map={map} poseStore={tracking.poseStore} />}
+      <MapStage>
+        {!showsCamera && (
+          <PlanPanel
+            map={map}
+            poseStore={isRunning ? tracking.poseStore : null}
+            targetIndex={isRunning ? null : 0}
+          />
+        )}
+      </MapStage>
+      <MapSheet controls={controls} actions={renderActions()}>
+        <CaptureNotice capture={capture} />
+        {isRunning ? (
+          <RunningPrompt map={map} liveStore={capture.liveStore} />
+        ) : (
+          <MapPrompt
+            icon={isLost ? MapPinOff : Smartphone}
+            tone={isLost ? 'warning' : 'accent'}
+            {...getSweepStartPrompt(map, isLost)}
+          />
+        )}
+        {!isRunning && spots.length > 1 && (
+          <ButtonRow>
+            <Button
+              label="I’m at the last spot"
+              variant="secondary"
+              isCompact
+              onPress={() => startSweep(spots.at(-1).position)}
+            />
+            {canFinish && (
+              <Button label="Finish" variant="secondary" isCompact onPress={finishSweep} />
+            )}
+          </ButtonRow>
+        )}
+      </MapSheet>
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import { MIN_SPOT_COUNT } from '../acoustics/hotspots';
+import { formatCount } from './format';
+import { describeZone, SURFACE_NOUNS } from './soundMap';
+
+export const MODE_LABELS = {
+  tracked: 'Move and hold',
+  compass: 'Aim and mark',
+  tap: 'Tap to mark',
+};
+
+export const MODE_DESCRIPTIONS = {
+  tracked: 'The phone follows your hand from spot to spot.',
+  compass: 'Mark spots through the camera, then measure each one.',
+  tap: 'Mark spots on a drawing, then measure each one.',
+};
+
+export const CAPABILITY_NOTES = {
+  compass: 'This phone cannot follow its own movement, so you mark the spots first.',
+  none: 'This phone has no compass or motion tracking, so you mark the spots by tapping.',
+};
+
+const PATH_ADVICE = {
+  window: 'all round the frame and where the panes meet',
+  door: 'all round the frame and along the bottom',
+  wall: 'across the wall, taking in sockets, vents and edges',
+  other: 'round the edges and across the middle',
+};
+
+const HOLD_STEP = {
+  title: 'Hold for two seconds',
+  detail:
+    'Keep the phone upright and its bottom edge, where the microphone is, 5 cm from the spot.',
+};
+const CONFIRM_STEP = {
+  title: 'Check the loud spots',
+  detail: 'Each is measured again, so that a passing car is not taken for a leak.',
+};
+
+/** Returns the three `{ title, detail }` of the introduction. */
+export function getIntroductionSteps({ mode, surface }) {
+  const path = PATH_ADVICE[surface];
+  if (mode === 'tracked') {
+    const detail = `Move 30 cm in about a second, then stop. Go ${path}.`;
+    return [HOLD_STEP, { title: 'Move in short hops', detail }, CONFIRM_STEP];
+  }
+  const action = mode === 'compass' ? 'Stand back, aim and mark' : 'Tap the drawing to mark';
+  return [{ title: 'Mark the spots', detail: `${action} spots ${path}.` }, HOLD_STEP, CONFIRM_STEP];
+}
+
+export const HOLD_PROMPTS = {
+  holding: { title: 'Hold still', detail: 'Listening. Stay quiet and keep off the screen.' },
+  extended: { title: 'Louder here. Keep holding', detail: 'Checking that it is not just passing.' },
+};
+
+export function describeSpotProgress(spotCount) {
+  const missingCount = MIN_SPOT_COUNT - spotCount;
+  return missingCount > 0
+    ? `At least ${formatCount(missingCount, 'more spot')} to go.`
+    : 'Finish when you have been all round.';
+}
+
+/** Returns the prompt for a `status` of a running sweep, or "extended" for a loud hold. */
+export function getSweepPrompt(status, { surface, spots }) {
+  const noun = SURFACE_NOUNS[surface];
+  const progress = describeSpotProgress(spots.length);
+  return {
+    ...HOLD_PROMPTS,
+    settling: { title: 'Hold still', detail: 'Getting ready to follow your hand.' },
+    moving: { title: 'Stop at the next spot', detail: progress },
+    measured: { title: 'Done. Hop 30 cm along', detail: progress },
+    notUpright: { title: 'Hold the phone upright', detail: `Its camera should face the ${noun}.` },
+    pulledBack: {
+      title: 'Move closer to measure',
+      detail: `Hold the phone 5 cm from the ${noun}.`,
+    },
+  }[status];
+}
+
+/** Returns the prompt of a sweep that is not running. */
+export function getSweepStartPrompt({ surface, spots }, isLost) {
+  const noun = SURFACE_NOUNS[surface];
+  const lostTitle = isLost ? 'Tracking lost' : null;
+  if (spots.length === 0) {
+    return {
+      title: lostTitle ?? 'Start at a corner',
+      detail: `Face the ${noun} and hold the bottom edge of the phone 5 cm from a corner.`,
+    };
+  }
+  return {
+    title: lostTitle ?? 'Carry on from a known spot',
+    detail: `${isLost ? 'Keep each hop short and brisk. ' : ''}Your spots are kept. Put the phone back at the start, or at the last spot.`,
+  };
+}
+
+export function getMarkPrompt({ mode, surface, spots }, isCentred) {
+  const progress = describeSpotProgress(spots.length);
+  if (mode === 'tap') return { title: 'Tap where you will measure', detail: progress };
+  if (isCentred)
+    return { title: 'Aim at a spot and mark it', detail: `Stay where you are. ${progress}` };
+  return {
+    title: `Aim at the middle of the ${SURFACE_NOUNS[surface]}`,
+    detail: 'Stand about 2 m back, facing it squarely.',
+  };
+}
+
+/** Returns the prompt and `actionLabel` of a step that measures the spot in `zone`. */
+export function getSpotPrompt({ name, spotIndex }, { surface, spots }, zone) {
+  const place = zone ? `, ${describeZone({ surface, zone })}` : '';
+  return {
+    title: {
+      measure: `Spot ${spotIndex + 1} of ${spots.length}`,
+      confirm: 'Check this loud spot',
+      compare: 'Last, a quiet spot to compare',
+    }[name],
+    detail: `Hold the bottom edge of the phone 5 cm from the ringed spot${place}.`,
+    actionLabel: name === 'confirm' ? 'Measure again' : 'Measure',
+  };
+}

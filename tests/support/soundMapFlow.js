@@ -1,0 +1,46 @@
+// Steps through the sound map with a driver's `pressControl`, `advanceClock` and `hasControl`,
+// so that the Jest tests and the browser flows share one script.
+
+const MEASURE_LABEL = /^Measure( again)?$/;
+const LONGEST_USUAL_HOLD_MS = 8000;
+
+export function createSoundMapFlow({ pressControl, advanceClock, hasControl }) {
+  /** Goes from Properties to the map of the saved diagnosis of `propertyName`. */
+  async function openMap(propertyName = 'Park Heights 201') {
+    await pressControl(new RegExp(`^${propertyName}`));
+    await pressControl(/out of 100/);
+    await pressControl('Open AR map');
+  }
+
+  async function startMap({ surface = 'Window', mode = 'Move and hold' } = {}) {
+    await pressControl(surface);
+    await pressControl(mode);
+    await pressControl('Next');
+    await pressControl('Start mapping');
+  }
+
+  /** Lets the scripted user walk to the first corner, then sweeps for `durationMs`. */
+  async function runSweep(durationMs) {
+    await advanceClock(2000);
+    await pressControl('Start here');
+    await advanceClock(durationMs);
+  }
+
+  /** Measures every spot that the map asks for. */
+  async function measureSpots() {
+    while (await hasControl(MEASURE_LABEL)) {
+      await pressControl(MEASURE_LABEL);
+      await advanceClock(LONGEST_USUAL_HOLD_MS);
+    }
+  }
+
+  /** Goes from the choice of surface to the review, by the quickest mode. */
+  async function mapGrid(surface) {
+    await startMap({ surface, mode: 'Tap to mark' });
+    await pressControl('Mark a grid of 9');
+    await pressControl('Finish');
+    await measureSpots();
+  }
+
+  return { openMap, startMap, runSweep, measureSpots, mapGrid };
+}
