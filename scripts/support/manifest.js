@@ -2,11 +2,12 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { InputError } from './errors';
 
-/** Returns the `files` of `dataDirectory`/`setName`/manifest.json, each with its `filePath`. */
+/** Returns the entries of `dataDirectory`/`setName`/manifest.json, each with its `filePath`. */
 export function readManifestFiles(dataDirectory, setName) {
   const manifestPath = path.join(dataDirectory, setName, 'manifest.json');
   try {
-    const { files } = JSON.parse(readFileSync(manifestPath, 'utf8'));
+    const manifest = JSON.parse(readFileSync(manifestPath, 'utf8'));
+    const files = Array.isArray(manifest) ? manifest : manifest.files;
     return files.map((entry) => ({
       ...entry,
       filePath: path.join(dataDirectory, setName, entry.file),
