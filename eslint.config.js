@@ -48,7 +48,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['**/*.test.js', 'tests/support/**', 'tests/acceptance/**'],
+    files: ['**/*.test.js', 'tests/support/**', 'tests/acceptance/**', 'tests/randomWalk/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   { files: ['tests/e2e/**'], languageOptions: { globals: { hushgrade: 'readonly' } } },

@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { useSyncExternalStore } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Dimensions, Platform, StyleSheet, View } from 'react-native';
 
 import { App } from '../src/components/App';
 import { createAccessibility } from '../src/utils/device/accessibility';
@@ -16,6 +16,13 @@ import { getScenario } from './scenarios';
 // In a browser, "?scenario=ID" picks a scenario. "&test" hides the picker and stops the clock.
 const query = new URLSearchParams(Platform.OS === 'web' ? window.location.search : '');
 const isTestRun = query.has('test');
+
+// A browser has no system text size, so the screenshots set one for the layouts that read it.
+if (isTestRun) {
+  Dimensions.addEventListener('change', ({ window }) => {
+    window.fontScale = globalThis.simulatedFontScale ?? 1;
+  });
+}
 
 const clock = isTestRun ? createFakeClock() : createClock();
 const sharedServices = {

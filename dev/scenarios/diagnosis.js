@@ -9,6 +9,7 @@ const KNOCK_TIMES_SEC = [1.3, 2.4, 3.5];
 const CLAP_TIME_SEC = 1.5;
 const TALK = { levelDb: 60, startSec: 3, endSec: 6 };
 const CALL_START_SEC = 4;
+const MICROPHONE_NOISE = { levelDb: 17, spectrum: 'pink' };
 
 function createImpulseSources({ stepId, room, sampleRateHz, seed }) {
   if (stepId === 'clap') {
@@ -34,11 +35,10 @@ function createDiagnosisSource({
   seed,
 }) {
   const { room } = scenario;
-  const noise = createNoiseSource({
-    ...(room.positions[stepId] ?? room.positions.centre),
-    sampleRateHz,
-    seed,
-  });
+  const noise = mixSources([
+    createNoiseSource({ ...(room.positions[stepId] ?? room.positions.centre), sampleRateHz, seed }),
+    createNoiseSource({ ...MICROPHONE_NOISE, sampleRateHz, seed: -seed }),
+  ]);
   if (stepId === 'knock' || stepId === 'clap') {
     return mixSources([noise, ...createImpulseSources({ stepId, room, sampleRateHz, seed })]);
   }

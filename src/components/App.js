@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { CaptureControllerContext } from '../hooks/useCapture';
+import { useExportCleanup } from '../hooks/useExportCleanup';
 import { ServicesContext } from '../hooks/useServices';
 import { ThemeContext, THEMES } from '../hooks/useTheme';
 import { createCaptureController } from '../utils/capture/captureController';
@@ -21,6 +22,7 @@ export function App({ services, store }) {
     () => createCaptureController({ services, dispatch: store.dispatch }),
     [services, store],
   );
+  useExportCleanup(services);
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>

@@ -37,6 +37,11 @@ function getScrollOverflow() {
   return Math.max(0, ...scrollers.map((element) => element.scrollHeight - element.clientHeight));
 }
 
+function setFontScale(fontScale) {
+  globalThis.simulatedFontScale = fontScale;
+  visualViewport.dispatchEvent(new Event('resize'));
+}
+
 // A browser has no system text size, so this applies AppText's largest multipliers to the DOM.
 function enlargeText() {
   const FIXED_SIZE_SELECTOR = '[role=img], [role=progressbar], [role=meter], [role=tablist]';
@@ -84,8 +89,10 @@ export async function saveScreenshots(page, name) {
     variant: 'full-length',
     viewport: { ...DEFAULT_VIEWPORT, height },
   });
+  await page.evaluate(setFontScale, 2);
   await resizePage(page, DEFAULT_VIEWPORT);
   await page.evaluate(enlargeText);
   await saveScreenshot(page, { name, variant: 'large-text', viewport: DEFAULT_VIEWPORT });
   await page.evaluate(() => globalThis.restoreText());
+  await page.evaluate(setFontScale, 1);
 }

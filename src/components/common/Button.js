@@ -10,6 +10,7 @@ const VARIANT_COLOR_NAMES = {
   primary: { foreground: 'onAccent', background: 'accent' },
   secondary: { foreground: 'text', background: 'surfaceMuted' },
   tonal: { foreground: 'accent', background: 'accentMuted' },
+  raised: { foreground: 'accent', background: 'surface' },
   danger: { foreground: 'danger', background: 'dangerMuted' },
   text: { foreground: 'accent' },
 };

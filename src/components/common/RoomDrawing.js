@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Ellipse, G, Line, Path, Polygon, Rect } from 'react-native-svg';
+import Svg, { Circle, Ellipse, G, Line, Path, Polygon } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
+import { createIsometricProjection } from '../../utils/charts/isometric';
+import { PhoneMarker } from './PhoneMarker';
 
 const WALL_HEIGHT = 0.56;
 
@@ -24,16 +26,11 @@ const DESCRIPTIONS = {
   door: 'The phone is held close to the door.',
 };
 
-function projectPoint([x, y, z = 0]) {
-  return { x: 130 + (x - y) * 120, y: 72 + (x + y) * 60 - z * 120 };
-}
-
-function formatPoints(points) {
-  return points
-    .map(projectPoint)
-    .map(({ x, y }) => `${x},${y}`)
-    .join(' ');
-}
+const { projectPoint, formatPoints } = createIsometricProjection({
+  originX: 130,
+  originY: 72,
+  scale: 120,
+});
 
 const buildLeftWallPoints = (startY, endY, bottomZ, topZ) =>
   formatPoints([
@@ -50,20 +47,6 @@ const buildRightWallPoints = (startX, endX, bottomZ, topZ) =>
     [endX, 0, topZ],
     [startX, 0, topZ],
   ]);
-
-function PhoneMarker({ floorPosition, colors }) {
-  const { x, y } = projectPoint(floorPosition);
-  return (
-    <G transform={`translate(${x} ${y})`}>
-      <Ellipse rx={28} ry={14} fill={colors.accent} opacity={0.14} />
-      <Ellipse rx={17} ry={8.5} fill={colors.accent} opacity={0.24} />
-      <Ellipse rx={7} ry={3.5} fill={colors.accent} />
-      <Line y1={0} y2={-16} stroke={colors.accent} strokeWidth={2} />
-      <Rect x={-9} y={-46} width={18} height={31} rx={4.5} fill={colors.accent} />
-      <Rect x={-6.5} y={-43} width={13} height={23} rx={2} fill={colors.accentMuted} />
-    </G>
-  );
-}
 
 function ImpactMarker({ position, colors }) {
   const { x, y } = projectPoint(position);
@@ -159,7 +142,7 @@ export function RoomDrawing({ stepId = 'centre', height }) {
             />
           </G>
         )}
-        <PhoneMarker floorPosition={PHONE_POSITIONS[stepId]} colors={colors} />
+        <PhoneMarker {...phone} />
         {stepId === 'knock' && <ImpactMarker position={[0, 0.46, 0.27]} colors={colors} />}
         {stepId === 'clap' && <ImpactMarker position={[0.72, 0.5, 0.26]} colors={colors} />}
       </Svg>

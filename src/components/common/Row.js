@@ -3,7 +3,10 @@ import { StyleSheet, View } from 'react-native';
 /** Lays its children out side by side, centred vertically. */
 export function Row({ gap = 12, isWrapping = false, style, ...viewProps }) {
   return (
-    <View style={[styles.row, { gap }, isWrapping && styles.wrapping, style]} {...viewProps} />
+    <View
+      style={[styles.row, { columnGap: gap, rowGap: gap }, isWrapping && styles.wrapping, style]}
+      {...viewProps}
+    />
   );
 }
 

@@ -65,7 +65,11 @@ export function ResultScreen() {
         </AppText>
       </Row>
       <FindingCards diagnosis={diagnosis} />
-      <EvidenceNotices diagnosis={diagnosis} onRedoStep={redoStep} />
+      <EvidenceNotices
+        diagnosis={diagnosis}
+        onRedoStep={redoStep}
+        onRunWallTest={() => pushRoute(`/diagnoses/${id}/wall-test`)}
+      />
       {series.length > 0 && <BandChart series={series} />}
       <ButtonRow>
         <Button

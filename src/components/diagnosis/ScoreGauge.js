@@ -3,19 +3,14 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useTheme } from '../../hooks/useTheme';
-import { buildArcPath } from '../../utils/charts/arc';
+import { buildGaugePath, GAUGE_SIZE, GAUGE_THICKNESS } from '../../utils/charts/scoreGauge';
 import { AppText } from '../common/AppText';
-
-const SIZE = 128;
-const THICKNESS = 11;
-const ARC = { centre: SIZE / 2, radius: (SIZE - THICKNESS) / 2, startAngleDeg: -130 };
-const FULL_SWEEP_DEG = 260;
 
 export function ScoreGauge({ score, grade }) {
   const { colors } = useTheme();
   const shownScore = useAnimatedNumber(score ?? 0, { initialValue: 0 });
   const color = grade ? `grade${grade}` : 'textMuted';
-  const strokeProps = { fill: 'none', strokeWidth: THICKNESS, strokeLinecap: 'round' };
+  const strokeProps = { fill: 'none', strokeWidth: GAUGE_THICKNESS, strokeLinecap: 'round' };
   return (
     <View
       accessible
@@ -23,18 +18,10 @@ export function ScoreGauge({ score, grade }) {
       aria-label={grade ? `Grade ${grade}, ${score} out of 100` : 'No score yet'}
       style={styles.gauge}
     >
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
-        <Path
-          {...strokeProps}
-          stroke={colors.border}
-          d={buildArcPath({ ...ARC, sweepAngleDeg: FULL_SWEEP_DEG })}
-        />
+      <Svg width={GAUGE_SIZE} height={GAUGE_SIZE} style={StyleSheet.absoluteFill}>
+        <Path {...strokeProps} stroke={colors.border} d={buildGaugePath(100)} />
         {shownScore > 0 && (
-          <Path
-            {...strokeProps}
-            stroke={colors[color]}
-            d={buildArcPath({ ...ARC, sweepAngleDeg: (FULL_SWEEP_DEG * shownScore) / 100 })}
-          />
+          <Path {...strokeProps} stroke={colors[color]} d={buildGaugePath(shownScore)} />
         )}
       </Svg>
       <AppText variant="display" color={color}>
@@ -48,6 +35,6 @@ export function ScoreGauge({ score, grade }) {
 }
 
 const styles = StyleSheet.create({
-  gauge: { width: SIZE, height: SIZE - 8, alignItems: 'center', paddingTop: 30 },
-  score: { marginTop: 4 },
+  gauge: { width: GAUGE_SIZE, height: GAUGE_SIZE - 8, alignItems: 'center', paddingTop: 30 },
+  score: { marginTop: 2, fontSize: 14 },
 });

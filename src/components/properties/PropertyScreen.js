@@ -9,8 +9,7 @@ import { usePropertySummary } from '../../hooks/usePropertySummary';
 import { useToast } from '../../hooks/useToast';
 import { deleteProperty } from '../../utils/store/propertyActions';
 import { SIZES } from '../../utils/theme';
-import { getHeadline } from '../../utils/wording/diagnosis';
-import { formatDateTime } from '../../utils/wording/format';
+import { formatDate, formatTime } from '../../utils/wording/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -34,8 +33,8 @@ export function PropertyScreen() {
     data: diagnoses,
     renderItem: ({ item: diagnosis }) => (
       <DiagnosisCard
-        title={getHeadline(diagnosis)}
-        detail={formatDateTime(diagnosis.createdAt)}
+        title={formatDate(diagnosis.createdAt)}
+        detail={formatTime(diagnosis.createdAt)}
         diagnosis={diagnosis}
         onPress={() => pushRoute(`/diagnoses/${diagnosis.id}`)}
       />

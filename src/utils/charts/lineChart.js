@@ -7,6 +7,9 @@ const LEVEL_TICK_STEPS_DB = [5, 10, 20, 40, 80];
 const MAX_LEVEL_INTERVAL_COUNT = 4;
 const MIN_LEVEL_SPAN_DB = 10;
 
+// A band this far under the loudest is inaudible beside it, and is drawn at the chart's floor.
+const MAX_BAND_SPAN_DB = 50;
+
 export const CHART_LABEL_FONT_SIZE = 11;
 
 /** Returns a level axis `{ min, max, ticks }` with round ticks that covers `levelsDb`. */
@@ -40,9 +43,11 @@ export function createBandAxis(centresHz = OCTAVE_CENTRES_HZ) {
 
 /** Returns the axes and series of a chart of octave levels, from series that have `bands`. */
 export function createBandChartData(bandSeries) {
+  const levelsDb = bandSeries.flatMap(({ bands }) => bands);
+  const floorDb = Math.max(...levelsDb) - MAX_BAND_SPAN_DB;
   return {
     xAxis: createBandAxis(),
-    yAxis: createLevelAxis(bandSeries.flatMap(({ bands }) => bands)),
+    yAxis: createLevelAxis(levelsDb.map((levelDb) => Math.max(levelDb, floorDb))),
     series: bandSeries.map(({ bands, ...series }) => ({
       ...series,
       points: bands.map((levelDb, index) => ({ x: index, y: levelDb })),

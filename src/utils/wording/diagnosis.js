@@ -1,5 +1,5 @@
 import { getScoreRange } from '../acoustics/diagnosis';
-import { getExcessDb, MIN_EXCESS_DB, POSITIONS, SURFACE_POSITIONS } from '../acoustics/weakPoint';
+import { getExcessDb, POSITIONS, SURFACE_POSITIONS } from '../acoustics/weakPoint';
 import { formatDateTime, formatDb, formatList, formatSignedDb } from './format';
 import { getLevelDifferenceHeadline } from './levelDifference';
 
@@ -84,7 +84,7 @@ function describeWeakPoint(diagnosis) {
     return { valueText: 'Unmeasured', detail: 'Readings missing' };
   const detail =
     weakPoint === 'unknown'
-      ? `None ${MIN_EXCESS_DB} dB over centre`
+      ? 'All close to the centre'
       : `${formatDb(getExcessDb(readings, SURFACE_POSITIONS[weakPoint]))} over centre`;
   return { valueText: WEAK_POINT_LABELS[weakPoint], detail };
 }

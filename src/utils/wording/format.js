@@ -42,9 +42,17 @@ export function formatTimestamp(epochMs) {
 
 /** Formats a timestamp as "9 Jan", with its year unless that is the year of `nowMs`. */
 export function formatShortDate(timestamp, nowMs) {
-  return format(timestamp, isSameYear(timestamp, nowMs) ? 'd MMM' : 'd MMM yyyy');
+  return isSameYear(timestamp, nowMs) ? format(timestamp, 'd MMM') : formatDate(timestamp);
+}
+
+export function formatDate(timestamp) {
+  return format(timestamp, 'd MMM yyyy');
+}
+
+export function formatTime(timestamp) {
+  return format(timestamp, 'HH:mm');
 }
 
 export function formatDateTime(timestamp) {
-  return format(timestamp, 'd MMM yyyy, HH:mm');
+  return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
 }
