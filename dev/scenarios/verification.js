@@ -13,7 +13,8 @@ import { CONCRETE_ROOM, STREET_SIDE_ROOM } from './rooms';
 
 // Every After of a steady scenario is this much quieter than its Before.
 const STEADY_DROP_DB = 6;
-const LONGEST_CAPTURE_SEC = 125;
+// On average as loud as the street-side room's window, so nothing has really changed.
+const PASSING_CARS = { durationSec: 125, peakDb: 49.5, backgroundDb: 36 };
 
 function createVerificationSource({ scenario, ownerDetail, sampleRateHz, seed, store }) {
   const [phase, position] = ownerDetail.split('-');
@@ -21,7 +22,7 @@ function createVerificationSource({ scenario, ownerDetail, sampleRateHz, seed, s
   if (scenario.hasPassingTraffic) {
     return applyGain(createNoiseSource({ levelDb: 0, spectrum: 'traffic', sampleRateHz, seed }), {
       sampleRateHz,
-      getGainDb: createTrafficEnvelope({ durationSec: LONGEST_CAPTURE_SEC, seed }),
+      getGainDb: createTrafficEnvelope({ ...PASSING_CARS, seed }),
     });
   }
   const latestVerification = selectRecords(store.getState()).verifications.findLast(

@@ -90,7 +90,7 @@ describe('verification', () => {
   test('a new Before replaces the original in storage', async () => {
     const app = await openWaitingVerification();
     queueTraffic(app, 52);
-    await recordReading('Record a new Before');
+    await recordReading('Record new Before');
     expect(app.getStoredRecords().verifications[0].beforeDb).toBeCloseTo(52, 0);
   });
 

@@ -17,9 +17,7 @@ function failNextWrite(page) {
 test('the plan follows the budget and the drilling switch', async ({ app, page }) => {
   await app.openApp('demo');
   await createVerificationFlow(app).openSimulator(STREET_PROPERTY);
-  await expect(
-    page.getByRole('heading', { name: 'Tape the gaps around the window' }),
-  ).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Tape the window gaps' })).toBeVisible();
   await app.checkScreen('simulator');
   await app.pressControl(/^Budget/);
   await app.checkScreen('simulator-budget');
@@ -72,7 +70,7 @@ test('an After 6 dB lower is shown beside the prediction and saved', async ({ ap
   await app.openApp('demo');
   await flow.openSimulator(STREET_PROPERTY);
   await flow.startVerification(/^Gap tape/);
-  await expect(page.getByText('Fit it, then measure again')).toBeVisible();
+  await expect(page.getByText('Fit it, then measure')).toBeVisible();
   await app.checkScreen('verification-waiting');
   await app.pressControl('Record After');
   await app.checkScreen('verification-ready');
@@ -107,12 +105,20 @@ test('passing cars are inconclusive and get a longer reading', async ({ app, pag
 
 test('a short Before of passing cars asks for a long one', async ({ app, page }) => {
   await openWaitingVerification(app, 'passing-traffic');
-  await createVerificationFlow(app).recordReading('Record a new Before');
+  await createVerificationFlow(app).recordReading('Record new Before');
   await expect(page.getByText('The noise here comes and goes')).toBeVisible();
   await app.advanceClock(10000);
   await app.checkScreen('verification-varying');
-  await app.pressControl('Record a new Before');
+  await app.pressControl('Record new Before');
   await expect(page.getByRole('radio', { name: '2 minutes' })).toBeChecked();
+});
+
+test('the test sound opens from a waiting verification', async ({ app, page }) => {
+  await openWaitingVerification(app);
+  await app.pressControl(/^Surest with the test sound/);
+  await expect(page.getByRole('heading', { name: /test sound/i }).first()).toBeVisible();
+  await app.pressBack();
+  await expect(page.getByText('Fit it, then measure')).toBeVisible();
 });
 
 test('an interrupted reading offers Retry', async ({ app, page }) => {

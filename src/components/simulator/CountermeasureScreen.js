@@ -22,9 +22,11 @@ import { CountermeasureFacts } from './CountermeasureFacts';
 
 /** A measure aimed at another path leaves the reading at its own position as it is. */
 function PredictedSpectrum({ item, countermeasure, readings }) {
-  const { bands, calibrationOffsetDb } = readings[item.spectrumPosition ?? item.position];
+  const position = item.spectrumPosition ?? item.position;
+  const { bands, calibrationOffsetDb } = readings[position];
   return (
     <BeforeAfterChart
+      position={position}
       beforeBands={bands}
       afterBands={
         item.spectrumPosition ? attenuateBands(bands, countermeasure.attenuationByBand) : bands

@@ -26,6 +26,7 @@ export function ReadingScreen({ phase, initialDurationSec, position, onComplete,
   const capture = useCapture(`verification:${phase}-${position}`);
   const [durationSec, setDurationSec] = useState(initialDurationSec);
   const [isOverloaded, setIsOverloaded] = useState(false);
+  const { title, message } = describeReadingStep(position, phase);
   const isRunning = capture.status === 'running';
   const hasFailed = isOverloaded || capture.status === 'interrupted';
 
@@ -50,7 +51,7 @@ export function ReadingScreen({ phase, initialDurationSec, position, onComplete,
         )
       }
     >
-      <PageHeading {...describeReadingStep(position)} />
+      <PageHeading title={title} message={isRunning ? undefined : message} />
       <CaptureNotice capture={capture} />
       {isOverloaded && (
         <Notice
@@ -60,17 +61,16 @@ export function ReadingScreen({ phase, initialDurationSec, position, onComplete,
           isAnnounced
         />
       )}
+      <RoomDrawing stepId={position} />
       {isRunning ? (
         <>
           <CaptureRing liveStore={capture.liveStore} />
           <AppText color="textMuted" isCentred>
             {STEP_TEXTS[position].hint}
           </AppText>
-          <RoomDrawing stepId={position} />
         </>
       ) : (
         <>
-          <RoomDrawing stepId={position} />
           <ChipGroup
             label="Length of the reading"
             options={DURATION_OPTIONS}

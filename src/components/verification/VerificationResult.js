@@ -1,4 +1,3 @@
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -54,6 +53,7 @@ export function VerificationResult({ flow: { verification } }) {
       </Card>
       {advice && <Notice icon={Timer} {...advice} />}
       <BeforeAfterChart
+        position={verification.position}
         beforeBands={before.bands}
         afterBands={after.bands}
         afterLabel="After"
@@ -75,7 +75,6 @@ export function ResultActions({ flow, onDone }) {
     <ButtonRow>
       <Button
         label={needsLongerAfter(verification) ? 'Measure longer' : 'Redo After'}
-        icon={RotateCcw}
         variant="secondary"
         isDisabled={flow.isSaving}
         onPress={() => flow.openRecording('after', durationSec)}

@@ -15,22 +15,26 @@ import { Button } from '../common/Button';
 import { PageHeading } from '../common/Headings';
 import { ListCard, ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
+import { RoomDrawing } from '../common/RoomDrawing';
 import { getCountermeasureIcon } from '../simulator/countermeasureIcons';
 
 /** A verification that still waits for its After. */
 export function VerificationSteps({ flow: { verification, hasUnsavedReading }, readings }) {
   const { pushRoute } = useNavigation();
-  const { heading, before, fitting, after } = describeWaitingSteps(verification);
+  const isBeforeNeeded = needsLongerBefore(verification, readings);
+  const { heading, before, fitting, after } = describeWaitingSteps(verification, isBeforeNeeded);
   return (
     <>
       <PageHeading {...heading} />
-      {needsLongerBefore(verification, readings) && (
+      {isBeforeNeeded ? (
         <Notice
           tone="warning"
           icon={Activity}
           title="The noise here comes and goes"
           message="Ten seconds cannot tell a fix from a quiet spell. Record a 2-minute Before while nothing is fitted yet."
         />
+      ) : (
+        <RoomDrawing stepId={verification.position} />
       )}
       <ListCard>
         <ListRow icon={verification.before ? Check : Mic} {...before} />
@@ -69,7 +73,7 @@ export function WaitingActions({ flow, readings }) {
   return (
     <>
       <Button
-        label="Record a new Before"
+        label="Record new Before"
         variant={isBeforeNeeded ? 'primary' : 'secondary'}
         onPress={openBefore}
       />

@@ -47,13 +47,13 @@ function evaluateCombination(steps, readings) {
   };
 }
 
-function getEmptyPlanCause(items) {
+function getEmptyPlanCause(items, readings) {
   const bases = items
     .filter(({ position }) => position !== 'centre')
     .map(({ basis }) => basis)
     .filter((basis) => basis !== 'unrecorded' && basis !== 'otherPath');
-  if (bases.length === 0) return 'unrecorded';
   if (bases.includes('ownPath')) return 'nothingAffordable';
+  if (bases.length === 0 || !readings.centre) return 'unrecorded';
   return bases.includes('lowestSurface') ? 'noIntrusionPath' : 'microphoneFloor';
 }
 
@@ -86,7 +86,7 @@ export function createPlan(diagnosis, { budgetYen, isDrillingAllowed }) {
     ),
     costMinYen,
     costMaxYen,
-    emptyCause: isEmpty ? getEmptyPlanCause(items) : null,
+    emptyCause: isEmpty ? getEmptyPlanCause(items, readings) : null,
     cheapestStep: isEmpty ? (allowedCandidates[0] ?? candidates[0] ?? null) : null,
   };
 }

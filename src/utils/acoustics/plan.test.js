@@ -72,6 +72,11 @@ test('recommends no purchase when no path stands out', () => {
   expect(createPlan(createDiagnosis({}), OWNER_OPTIONS).emptyCause).toBe('noIntrusionPath');
 });
 
+test('asks for the missing centre reading instead of reporting no path', () => {
+  const diagnosis = createDiagnosis({ centre: undefined, window: loudReading });
+  expect(createPlan(diagnosis, OWNER_OPTIONS).emptyCause).toBe('unrecorded');
+});
+
 test('never exceeds budgetYen at the top of the price range', () => {
   assertPlanProperty(({ steps }, { budgetYen }) => {
     const costYen = steps.reduce((sum, step) => sum + step.countermeasure.costMaxYen, 0);

@@ -9,7 +9,7 @@ const TARGET_LABELS = {
   wall: 'Wall',
   door: 'Door',
   floor: 'Floor',
-  ear: 'Your ears only',
+  ear: 'Ears',
 };
 
 export const EVIDENCE_EXPLANATIONS = {

@@ -5,7 +5,7 @@ import { SURFACE_NAMES } from './predictionReason';
 const EMPTY_PLANS = {
   unrecorded: {
     title: 'Measure first, then buy',
-    detail: 'The surface that lets the noise in has no reading yet. Add it to the diagnosis.',
+    detail: 'The plan needs a reading that was skipped. Add it from the diagnosis result.',
   },
   microphoneFloor: {
     title: 'Nothing to buy for now',
@@ -36,7 +36,7 @@ const GENERAL_FREE_STEPS = [
 
 function getAction({ countermeasure, position }) {
   return countermeasure.target === 'gap'
-    ? `${countermeasure.action} around the ${SURFACE_NAMES[position]}`
+    ? `Tape the ${SURFACE_NAMES[position]} gaps`
     : countermeasure.action;
 }
 
@@ -73,7 +73,7 @@ export function describePlan(plan, budgetYen) {
   const remainder = plan.costMaxYen < budgetYen ? '; keep the rest' : '';
   return {
     title: formatList([firstAction, ...otherActions.map(lowerFirstLetter)]),
-    detail: `About ${formatList(drops)}. Costs ${formatCostRange(plan)}${remainder}.`,
+    detail: `About ${formatList(drops)}.\nCosts ${formatCostRange(plan)}${remainder}.`,
   };
 }
 

@@ -72,7 +72,7 @@ export function describeVerification(verification) {
     : describePredictionError(verification);
   return {
     title: `It is ${formatDb(verification.actualDeltaDb)} quieter`,
-    detail: `${describePerceivedChange(verification.actualDeltaDb)}.${floorNote}`,
+    detail: `To the ear: ${describePerceivedChange(verification.actualDeltaDb).toLowerCase()}.${floorNote}`,
   };
 }
 
@@ -81,7 +81,7 @@ export function formatVerdictCaption(verification) {
 }
 
 export function describeUncertainty({ uncertaintyDb }) {
-  return `The actual change is uncertain by ${formatUncertainty(uncertaintyDb)} (95% sure).`;
+  return `Uncertainty: ${formatUncertainty(uncertaintyDb)} (95% sure)`;
 }
 
 /** Returns the `title` and `message` of what could settle an inconclusive result, or null. */

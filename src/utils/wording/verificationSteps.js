@@ -22,30 +22,35 @@ export function describeReading(verification, phase) {
 }
 
 /** Returns the heading and the three list rows of a verification that waits for its After. */
-export function describeWaitingSteps(verification) {
+export function describeWaitingSteps(verification, isBeforeNeeded) {
   const { countermeasureId, position, before, predictedDeltaDb } = verification;
   const prediction =
-    predictedDeltaDb === null ? '' : ` Predicted: ${formatDrop(predictedDeltaDb)}.`;
+    predictedDeltaDb === null ? undefined : `Predicted ${formatDrop(predictedDeltaDb)}`;
   return {
     heading: {
-      title: before ? 'Fit it, then measure again' : 'Measure before you fit it',
+      title: before && !isBeforeNeeded ? 'Fit it, then measure' : 'Measure before you fit it',
       message: 'Take as many days as you need. This waits on the property’s page.',
     },
     before: before
       ? describeReading(verification, 'before')
-      : { title: 'Before', message: `The ${SURFACE_NAMES[position]} has no reading yet.` },
-    fitting: { title: getCountermeasure(countermeasureId).action },
-    after: { title: 'After', message: `Same spot, same kind of noise.${prediction}` },
+      : { title: 'Before', message: `The ${SURFACE_NAMES[position]} has no reading yet` },
+    fitting: { title: getCountermeasure(countermeasureId).action, message: prediction },
+    after: { title: 'After', message: 'Same spot, same kind of noise' },
   };
 }
 
-export function describeReadingStep(position) {
+const PHASE_REMINDERS = {
+  before: 'Nothing should be fitted yet, and the noise should be there.',
+  after: 'Use the same spot as for Before, with the same noise or test sound.',
+};
+
+export function describeReadingStep(position, phase) {
   const spot =
     position === 'centre'
       ? 'at chest height'
       : `a hand’s width from the ${SURFACE_NAMES[position]}`;
   return {
     title: POSITION_LABELS[position],
-    message: `Hold your phone ${spot}, at the same spot both times, while the noise is there.`,
+    message: `Hold your phone ${spot}. ${PHASE_REMINDERS[phase]}`,
   };
 }
