@@ -3,13 +3,13 @@ import { createNoiseSource } from '../signals/noise';
 import { mixSources } from '../signals/sources';
 import { createTestSignalSource, getPhoneSpeakerGainDb } from '../signals/testSignal';
 
-const SIGNAL_LEVEL_DB = 78;
+const SIGNAL_LEVEL_DB = 84;
 const CLOCK_ERROR_PPM = 80;
 
 // Level differences at TONE_BAND_CENTRES_HZ, by a room's `construction`.
 const WALL_DIFFERENCES_DB = {
   thin: [22, 28, 34, 37, 39],
-  concrete: [42, 50, 58, 64, 74],
+  concrete: [42, 50, 58, 64, 78],
   silent: [99, 99, 99, 99, 99],
 };
 

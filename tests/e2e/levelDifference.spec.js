@@ -1,4 +1,4 @@
-import { createLevelDifferenceFlow, LISTEN_LABEL } from '../support/levelDifferenceFlow';
+import { createLevelDifferenceFlow } from '../support/levelDifferenceFlow';
 import { expect, test } from './fixtures';
 
 async function openResult(app, scenarioId, namePattern = /^Midori House/) {
@@ -20,7 +20,7 @@ test('a thin wall is measured and saved', async ({ app, page }) => {
   await app.checkScreen('wall-test-setup');
   await app.pressControl('The sound is playing');
   await app.checkScreen('wall-test-source-ready');
-  await measureSide(LISTEN_LABEL, 8000);
+  await measureSide('Start', 8000);
   await app.checkScreen('wall-test-source-running');
   await app.advanceClock(13000);
   await app.checkScreen('wall-test-receiver-ready');
@@ -55,7 +55,7 @@ test('silence is confirmed before it becomes a lower bound', async ({ app, page 
 test('a missing, weak or clipped signal is reported at once', async ({ app, page }) => {
   const { startTest, measureSide } = await openResult(app, 'wall-test-faults');
   await startTest('Door');
-  await measureSide(LISTEN_LABEL, 3500);
+  await measureSide('Start', 3500);
   await expect(page.getByText('The test sound was not heard')).toBeVisible();
   await app.checkScreen('wall-test-no-signal');
   await measureSide('Retry', 3500);
@@ -68,7 +68,7 @@ test('an interrupted side is retried', async ({ app, page }) => {
   const { startTest, measureSide } = await openResult(app, 'wall-test-thin');
   await startTest('Window');
   await measureSide();
-  await measureSide(LISTEN_LABEL, 4000);
+  await measureSide('Start', 4000);
   await app.setAppState('background');
   await app.setAppState('active');
   await expect(page.getByText('Measurement interrupted')).toBeVisible();
@@ -84,7 +84,7 @@ test('a denied microphone is explained', async ({ app, page }) => {
     audioSource.getPermission = audioSource.requestPermission = async () => 'denied';
   });
   await startTest();
-  await app.pressControl(LISTEN_LABEL);
+  await app.pressControl('Start');
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
   await app.checkScreen('wall-test-denied');
 });

@@ -3,8 +3,6 @@
 
 const SIDE_DURATION_MS = 21000;
 
-export const LISTEN_LABEL = 'Listen for 20 seconds';
-
 export function createLevelDifferenceFlow({ pressControl, advanceClock }) {
   /** Goes from Properties to the result of the property whose label matches `namePattern`. */
   async function openDiagnosis(namePattern) {
@@ -19,7 +17,7 @@ export function createLevelDifferenceFlow({ pressControl, advanceClock }) {
     await pressControl('The sound is playing');
   }
 
-  async function measureSide(label = LISTEN_LABEL, durationMs = SIDE_DURATION_MS) {
+  async function measureSide(label = 'Start', durationMs = SIDE_DURATION_MS) {
     await pressControl(label);
     await advanceClock(durationMs);
   }

@@ -1,4 +1,5 @@
 import { applyGain } from '../../../dev/signals/sources';
+import { getPhoneSpeakerGainDb } from '../../../dev/signals/testSignal';
 import { createToneSource } from '../../../dev/signals/tone';
 import { compareSides } from '../../../src/utils/acoustics/levelDifference';
 import { TONE_FREQUENCIES_HZ } from '../../../src/utils/dsp/tonePlan';
@@ -45,6 +46,11 @@ const CONDITIONS = [
   { key: 'rate44100', label: 'also at 44.1 kHz', sampleRateHz: 44100 },
   { key: 'moving', label: 'also moving at 0.5 m/s', createSources: createMovingField },
   { key: 'gap', label: 'also a 0.5 s gap in the loop', createSources: createGappedSignal },
+  {
+    key: 'rollOff',
+    label: 'also a phone speaker’s roll-off',
+    createSources: (options) => [createSignal({ ...options, getGainDb: getPhoneSpeakerGainDb })],
+  },
   { key: 'hum', label: 'also hum, one on a test tone', createReceiverSources: createHum },
 ];
 

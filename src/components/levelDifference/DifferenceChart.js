@@ -1,4 +1,4 @@
-import { Circle, G, Path, Text as SvgText } from 'react-native-svg';
+import { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
 import { createLevelDifferenceChartData } from '../../utils/charts/levelDifferenceChart';
@@ -9,6 +9,9 @@ import { ChartLegend } from '../charts/ChartLegend';
 import { LineChart } from '../charts/LineChart';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+
+// Hides a grid line behind a curve's name, up to the chart's right edge.
+const LABEL_BACKING_WIDTH = 80;
 
 /** The level difference in each band over the D curves around `gradeDb`. */
 export function DifferenceChart({ bandDifferences, gradeDb }) {
@@ -24,16 +27,21 @@ export function DifferenceChart({ bandDifferences, gradeDb }) {
   const renderOverlay = ({ scaleX, scaleY }) => (
     <>
       {curves.map(({ label, points }) => (
-        <SvgText
+        <G
           key={label}
-          x={scaleX(points.at(-1).x) + 10}
-          y={scaleY(points.at(-1).y) + 4}
-          fill={colors.textMuted}
-          fontFamily={FONT_FAMILIES.bold}
-          fontSize={CHART_LABEL_FONT_SIZE}
+          transform={`translate(${scaleX(points.at(-1).x) + 9} ${scaleY(points.at(-1).y)})`}
         >
-          {label}
-        </SvgText>
+          <Rect y={-7} width={LABEL_BACKING_WIDTH} height={14} fill={colors.surface} />
+          <SvgText
+            x={2}
+            y={4}
+            fill={colors.textMuted}
+            fontFamily={FONT_FAMILIES.bold}
+            fontSize={CHART_LABEL_FONT_SIZE}
+          >
+            {label}
+          </SvgText>
+        </G>
       ))}
       {measured.points.map(({ x, y, isLowerBound }) => (
         <G

@@ -1,9 +1,10 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Check from 'lucide-react-native/icons/check';
 import Footprints from 'lucide-react-native/icons/footprints';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
+import { useRingSize } from '../../hooks/useRingSize';
 import { SIDE_DURATION_SEC } from '../../utils/dsp/testSignalAnalyzer';
 import {
   describeListeningFault,
@@ -12,7 +13,7 @@ import {
 import { Badge } from '../common/Badge';
 import { Button, ButtonRow } from '../common/Button';
 import { CaptureNotice } from '../common/CaptureNotice';
-import { CaptureRing } from '../common/CaptureRing';
+import { CaptureRing, ValueRing } from '../common/CaptureRing';
 import { PageHeading } from '../common/Headings';
 import { Notice } from '../common/Notice';
 import { PartitionDrawing } from './PartitionDrawing';
@@ -24,22 +25,53 @@ function StepFooter({ flow, hasFailed }) {
     return <Button label="Stop" variant="secondary" onPress={capture.stopCapture} />;
   }
   if (!hasFailed) {
-    return <Button label={`Listen for ${SIDE_DURATION_SEC} seconds`} onPress={startListening} />;
+    return <Button label="Start" onPress={startListening} />;
   }
   return (
     <ButtonRow>
-      <Button label="Start again" variant="secondary" onPress={restartTest} />
+      <Button label="Start over" variant="secondary" onPress={restartTest} />
       <Button label="Retry" icon={RotateCcw} onPress={startListening} />
     </ButtonRow>
+  );
+}
+
+function ListeningStatus({ flow: { step: side, capture } }) {
+  const ringSize = useRingSize();
+  if (capture.status === 'running') {
+    return (
+      <>
+        <CaptureRing liveStore={capture.liveStore} size={ringSize} />
+        <Badge
+          label="Move slowly and stay quiet"
+          icon={Footprints}
+          tone="accent"
+          style={styles.hint}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <ValueRing
+        label="Not started"
+        progress={0}
+        valueText={String(SIDE_DURATION_SEC)}
+        caption="seconds"
+        size={ringSize}
+      />
+      {side === 'source' ? (
+        <Badge label="Start when you are in place" style={styles.hint} />
+      ) : (
+        <Badge label="Loud side measured" icon={Check} tone="success" style={styles.hint} />
+      )}
+    </>
   );
 }
 
 /** Listens on the side that `flow.step` names. */
 export function ListeningStep({ flow, onClose }) {
   const { step: side, surface, capture, errorCode } = flow;
-  const isRunning = capture.status === 'running';
   const hasFailed = errorCode !== null || capture.status === 'interrupted';
-  const isReadyToCross = side === 'receiver' && capture.status === 'idle' && !hasFailed;
   return (
     <StepFrame
       stepIndex={side === 'source' ? 1 : 2}
@@ -56,25 +88,8 @@ export function ListeningStep({ flow, onClose }) {
           {...describeListeningFault(errorCode, side)}
         />
       )}
-      {isRunning && (
-        <>
-          <CaptureRing liveStore={capture.liveStore} />
-          <Badge
-            label="Move slowly and stay quiet"
-            icon={Footprints}
-            tone="accent"
-            style={styles.hint}
-          />
-        </>
-      )}
-      <PartitionDrawing surface={surface} side={side} height={isRunning ? 170 : 230} />
-      {isReadyToCross && (
-        <Notice
-          icon={CircleCheck}
-          title="The loud side is measured"
-          message="Do not move the second phone or change its volume."
-        />
-      )}
+      <PartitionDrawing surface={surface} side={side} />
+      {!hasFailed && capture.status !== 'denied' && <ListeningStatus flow={flow} />}
     </StepFrame>
   );
 }

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Ellipse, G, Path, Polygon, Rect } from 'react-native-svg';
+import Svg, { Circle, Ellipse, G, Path, Polygon, Rect, Text as SvgText } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
 import { createIsometricProjection } from '../../utils/charts/isometric';
+import { FONT_FAMILIES } from '../../utils/theme';
 import { PhoneMarker } from '../common/PhoneMarker';
 
 // Two rooms in an isometric view. x runs through the partition, y along it and z up.
@@ -57,8 +58,22 @@ function SpeakerMarker({ x, y, colors }) {
   );
 }
 
-/** Shows the playing phone behind a `surface`, and the listening phone on `side` of it. */
-export function PartitionDrawing({ surface, side, height = 200 }) {
+function LegendEntry({ y, label, color }) {
+  return (
+    <G transform={`translate(190 ${y})`} fill={color}>
+      <Circle r={4} />
+      <SvgText x={9} y={4} fontFamily={FONT_FAMILIES.bold} fontSize={12}>
+        {label}
+      </SvgText>
+    </G>
+  );
+}
+
+/**
+ * Shows the playing phone behind a `surface`, and the listening phone on `side` of it.
+ * It takes the free height of its parent.
+ */
+export function PartitionDrawing({ surface, side }) {
   const { colors } = useTheme();
   const wallProps = {
     fill: colors.surface,
@@ -71,8 +86,10 @@ export function PartitionDrawing({ surface, side, height = 200 }) {
   const sideText = side === 'source' ? 'the same side' : 'the other side';
   const description = `The second phone plays behind the ${surface}. This phone listens on ${sideText}.`;
   return (
-    <View accessible role="img" aria-label={description} style={[styles.frame, { height }]}>
-      <Svg width="100%" height="100%" viewBox="0 0 288 200">
+    <View accessible role="img" aria-label={description} style={styles.frame}>
+      <Svg width="100%" height="100%" viewBox="0 0 288 200" style={StyleSheet.absoluteFill}>
+        <LegendEntry y={12} label="Second phone" color={colors.seriesWall} />
+        <LegendEntry y={30} label="This phone" color={colors.accent} />
         <Polygon
           {...wallProps}
           fill={colors.surfaceMuted}
@@ -121,5 +138,5 @@ export function PartitionDrawing({ surface, side, height = 200 }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { alignSelf: 'stretch' },
+  frame: { flexGrow: 1, minHeight: 110, maxHeight: 240 },
 });

@@ -2,7 +2,9 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import { StyleSheet, View } from 'react-native';
 
+import { useRingSize } from '../../hooks/useRingSize';
 import { MAX_PLAYBACK_SEC, useTestSound } from '../../hooks/useTestSound';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -11,7 +13,6 @@ import { Card } from '../common/Card';
 import { PageHeading } from '../common/Headings';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
-import { PartitionDrawing } from './PartitionDrawing';
 import { ShareTestSoundButton } from './ShareTestSoundButton';
 
 const STOP_NOTICES = {
@@ -39,6 +40,7 @@ function formatCountdown(seconds) {
 
 export function TestSoundScreen() {
   const { isActive, isPaused, remainingSec, endReason, startSound, stopSound } = useTestSound();
+  const ringSize = useRingSize();
   const stopNotice = STOP_NOTICES[isActive && isPaused ? 'paused' : endReason];
   const footer = isActive ? (
     <Button label="Stop" icon={Square} onPress={stopSound} />
@@ -48,11 +50,11 @@ export function TestSoundScreen() {
   return (
     <Screen title="Test sound" footer={footer}>
       <PageHeading
-        title={isActive ? 'Leave this phone here' : 'Play it on this phone'}
+        title={isActive ? 'Leave this phone here' : 'Play a steady sound'}
         message={
           isActive
             ? 'Turn it up, then keep its volume and its place the same until the other phone has finished.'
-            : 'Another phone listens to this steady sound, to test a wall, find a gap or check a fix.'
+            : 'Another phone listens to it, to test a wall, find a gap or check a fix.'
         }
       />
       {stopNotice && <Notice tone="warning" icon={CircleAlert} isAnnounced {...stopNotice} />}
@@ -64,16 +66,15 @@ export function TestSoundScreen() {
           message="It plays even in silent mode. Disconnect headphones, keep it away from ears, children and pets, and tell the neighbours first."
         />
       )}
-      {isActive ? (
+      <View style={styles.countdown}>
         <ValueRing
           label="Time until the sound stops"
-          progress={remainingSec / MAX_PLAYBACK_SEC}
-          valueText={formatCountdown(remainingSec)}
-          caption="until it stops"
+          progress={isActive ? remainingSec / MAX_PLAYBACK_SEC : 0}
+          valueText={formatCountdown(isActive ? remainingSec : MAX_PLAYBACK_SEC)}
+          caption={isActive ? 'until it stops' : 'at most'}
+          size={ringSize}
         />
-      ) : (
-        <PartitionDrawing surface="wall" side="source" height={160} />
-      )}
+      </View>
       <Card>
         <AppText variant="bodyStrong">No Hushgrade on the second phone?</AppText>
         <AppText variant="caption" color="textMuted">
@@ -84,3 +85,7 @@ export function TestSoundScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { flexGrow: 1, justifyContent: 'center', paddingVertical: 8 },
+});

@@ -17,19 +17,20 @@ function createCurveSeries(gradeDb) {
     strokeWidth: 1.5,
     points: TONE_BAND_CENTRES_HZ.map((centreHz, index) => ({
       x: index,
-      y: getCurveDifferenceDb(gradeDb, centreHz),
+      y: Math.max(getCurveDifferenceDb(gradeDb, centreHz), 0),
     })),
   };
 }
 
 /** Returns the axes, the measured series and three D curves around `gradeDb`, for a LineChart. */
 export function createLevelDifferenceChartData(bandDifferences, gradeDb) {
-  const lowestGradeDb = Math.max(gradeDb - CURVE_SPACING_DB, MIN_CURVE_GRADE_DB);
+  const lowerGradeDb = gradeDb - CURVE_SPACING_DB;
+  const lowestGradeDb = lowerGradeDb >= MIN_CURVE_GRADE_DB ? lowerGradeDb : gradeDb;
   const curves = [0, 1, 2].map((index) =>
     createCurveSeries(lowestGradeDb + index * CURVE_SPACING_DB),
   );
   const measured = {
-    label: 'Measured',
+    label: 'This test',
     color: 'accent',
     points: bandDifferences.map(({ centreHz, differenceDb, isLowerBound }) => ({
       x: TONE_BAND_CENTRES_HZ.indexOf(centreHz),

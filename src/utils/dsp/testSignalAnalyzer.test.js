@@ -1,8 +1,9 @@
 import { createNoiseSource } from '../../../dev/signals/noise';
 import { applyGain, clipSamples, mixSources } from '../../../dev/signals/sources';
 import { createSpeechSource } from '../../../dev/signals/speech';
-import { createTestSignalSource } from '../../../dev/signals/testSignal';
+import { createTestSignalSource, getPhoneSpeakerGainDb } from '../../../dev/signals/testSignal';
 import { createToneSource } from '../../../dev/signals/tone';
+import { averageLevelsDb } from '../acoustics/decibels';
 import { FULL_SCALE_DB } from './constants';
 import { createTestSignalAnalyzer } from './testSignalAnalyzer';
 import { TONE_BAND_CENTRES_HZ, TONE_FREQUENCIES_HZ } from './tonePlan';
@@ -72,6 +73,20 @@ describe('tone levels', () => {
     const hum = createToneSource({ sampleRateHz, frequencyHz, levelDb: 35 });
     const result = analyzeSamples(recordInRoom([createSignal(30), hum]));
     expect(getMaxErrorDb(result, 30)).toBeLessThan(1);
+  });
+
+  test('does not take hums on two adjacent tones for the signal', () => {
+    const hums = TONE_FREQUENCIES_HZ.slice(18, 20).map((frequencyHz) =>
+      createToneSource({ sampleRateHz, frequencyHz, levelDb: 35 }),
+    );
+    expect(analyzeSamples(recordInRoom(hums)).toneBands[1].isDetected).toBe(false);
+  });
+
+  test('keeps the strongest tones of a band where the speaker rolls off', () => {
+    const signal = createSignal(50, { getGainDb: getPhoneSpeakerGainDb });
+    const [{ levelDb }] = analyzeSamples(recordInRoom([signal])).toneBands;
+    const gainDb = averageLevelsDb(TONE_FREQUENCIES_HZ.slice(0, 12).map(getPhoneSpeakerGainDb));
+    expect(levelDb).toBeCloseTo(50 - BAND_SHARE_DB + gainDb, 0);
   });
 
   test('tolerates a gap at the loop point', () => {

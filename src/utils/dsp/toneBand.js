@@ -17,14 +17,36 @@ const DEVIATIONS_PER_MEDIAN_DEVIATION = 1.4826;
 const DETECTION_ERROR_COUNT = 5;
 const MIN_SIGNAL_TO_NOISE_RATIO = 1 / 3;
 
-function excludeOutliers(items, getPower) {
-  const levelsDb = items.map((item) => convertPowerToDb(getPower(item)));
+// Hums on adjacent tones escape the outlier rule, so the tones other than the strongest three must
+// still reach a quarter of the threshold, as they do on a slope of 24 dB an octave.
+const STRONGEST_TONE_COUNT = 3;
+const MIN_REMAINDER_RATIO = 1 / 4;
+
+function getOutlierThresholdDb(levelsDb) {
   const medianDb = getMedian(levelsDb);
   const deviationDb =
     DEVIATIONS_PER_MEDIAN_DEVIATION *
     getMedian(levelsDb.map((levelDb) => Math.abs(levelDb - medianDb)));
-  const maxDb = medianDb + Math.max(OUTLIER_MIN_EXCESS_DB, OUTLIER_DEVIATION_COUNT * deviationDb);
-  return items.filter((_, index) => levelsDb[index] <= maxDb);
+  return medianDb + Math.max(OUTLIER_MIN_EXCESS_DB, OUTLIER_DEVIATION_COUNT * deviationDb);
+}
+
+function excludeHumBins(powers) {
+  const levelsDb = powers.map(convertPowerToDb);
+  const thresholdDb = getOutlierThresholdDb(levelsDb);
+  return powers.filter((_, index) => levelsDb[index] <= thresholdDb);
+}
+
+// A hum also stands above both neighbours, unlike the top of a speaker's or a wall's slope.
+function excludeHumTones(tones) {
+  const levelsDb = tones.map((tone) => convertPowerToDb(tone.totalPower));
+  const thresholdDb = getOutlierThresholdDb(levelsDb);
+  return tones.filter((_, index) => {
+    const neighbourDb = Math.max(
+      levelsDb[index - 1] ?? -Infinity,
+      levelsDb[index + 1] ?? -Infinity,
+    );
+    return levelsDb[index] <= Math.max(thresholdDb, neighbourDb + OUTLIER_MIN_EXCESS_DB);
+  });
 }
 
 function selectUndisturbedFrames(frames, bandIndex) {
@@ -46,7 +68,7 @@ function measureTone({ bins, noiseBins }, frames) {
     for (let index = 0; index < frames.length; index++) power += frames[index].spectrum[bin];
     return power / frames.length;
   };
-  const noisePowers = excludeOutliers(noiseBins.map(getBinPower), (power) => power);
+  const noisePowers = excludeHumBins(noiseBins.map(getBinPower));
   const noiseBinPower = getMean(noisePowers);
   const noiseVariance = getMean(noisePowers.map((power) => (power - noiseBinPower) ** 2));
   return {
@@ -71,18 +93,20 @@ export function getBandPowers(band, spectrum) {
  */
 export function measureToneBand(band, bandIndex, frames) {
   const undisturbedFrames = selectUndisturbedFrames(frames, bandIndex);
-  const tones = excludeOutliers(
-    band.tones.map((tone) => measureTone(tone, undisturbedFrames)),
-    (tone) => tone.totalPower,
-  );
+  const tones = excludeHumTones(band.tones.map((tone) => measureTone(tone, undisturbedFrames)));
   const getToneMean = (key) => getMean(tones.map((tone) => tone[key]));
   const noisePower = getToneMean('noisePower');
-  const signalPower = getToneMean('totalPower') - noisePower;
+  const signalPowers = tones
+    .map((tone) => tone.totalPower - tone.noisePower)
+    .sort((first, second) => second - first);
+  const signalPower = getMean(signalPowers);
   const thresholdPower = Math.max(
     DETECTION_ERROR_COUNT * Math.sqrt(getToneMean('noiseVariance') / tones.length),
     MIN_SIGNAL_TO_NOISE_RATIO * noisePower,
   );
-  const isDetected = signalPower > thresholdPower;
+  const isDetected =
+    signalPower > thresholdPower &&
+    getMean(signalPowers.slice(STRONGEST_TONE_COUNT)) > MIN_REMAINDER_RATIO * thresholdPower;
   const tonePower = isDetected ? signalPower : Math.max(signalPower, 0) + thresholdPower / 2;
   return {
     centreHz: band.centreHz,

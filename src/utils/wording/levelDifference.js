@@ -6,24 +6,18 @@ export const LEVEL_DIFFERENCE_LIMITS =
   'An estimate from middle and high pitches, not a formal rating. It says nothing about bass or footsteps.';
 
 // Paraphrased from the Architectural Institute of Japan's table of grades and everyday experience.
-// Each row gives: the lowest grade, what a television does at best, and what a piano does.
+// A row has its lowest grade, a clause on a television and a sentence on a piano.
 const AUDIBILITY_ROWS = [
-  [65, 'You would not hear {television}', 'A piano or stereo would normally go unheard.'],
-  [60, 'You would not hear {television}', 'A piano or stereo would be barely audible.'],
-  [55, 'You would not normally hear {television}', 'A piano or stereo would be faint.'],
-  [50, 'You would barely hear {television}', 'A piano or stereo would come through quietly.'],
-  [45, 'You would hear {television} faintly', 'A piano or stereo would be clearly audible.'],
-  [40, 'You would hear {television} quietly', 'You would recognise the tune on a piano or stereo.'],
-  [35, 'You would hear {television} clearly', 'A piano or stereo would be loud.'],
-  [30, 'You would make out words on {television}', 'A piano or stereo would be very loud.'],
-  [0, 'You would follow {television} word for word', 'A piano or stereo would be intrusive.'],
+  [65, 'you would not hear {television}', 'A piano or stereo would normally go unheard.'],
+  [60, 'you would not hear {television}', 'A piano or stereo would be barely audible.'],
+  [55, 'you would not normally hear {television}', 'A piano or stereo would be faint.'],
+  [50, 'you would barely hear {television}', 'A piano or stereo would come through quietly.'],
+  [45, 'you would hear {television} faintly', 'A piano or stereo would be clearly audible.'],
+  [40, 'you would hear {television} quietly', 'You would recognise the tune on a piano or stereo.'],
+  [35, 'you would hear {television} clearly', 'A piano or stereo would be loud.'],
+  [30, 'you would make out words on {television}', 'A piano or stereo would be very loud.'],
+  [0, 'you would follow {television} word for word', 'A piano or stereo would be intrusive.'],
 ];
-
-const TELEVISION_PHRASES = {
-  wall: 'the neighbour’s television',
-  door: 'a television outside the door',
-  window: 'a television outside the window',
-};
 
 // By the wall's class, then the diagnosis grades that the class contradicts.
 const HEADLINES = {
@@ -58,10 +52,13 @@ export function describeInsulationGrade(grade, surface) {
     };
   }
   const [, template, detail] = AUDIBILITY_ROWS.find(([minGradeDb]) => grade.gradeDb >= minGradeDb);
-  const summary = template.replace('{television}', TELEVISION_PHRASES[surface]);
-  if (!grade.isLowerBound) return { summary, detail };
+  const clause =
+    surface === 'wall'
+      ? template.replace('{television}', 'the neighbour’s television')
+      : `through this ${surface} ${template.replace('{television}', 'a television')}`;
+  if (!grade.isLowerBound) return { summary: clause[0].toUpperCase() + clause.slice(1), detail };
   return {
-    summary: `At worst, ${summary.replace('You', 'you')}`,
+    summary: `At worst, ${clause}`,
     detail: `Some of the test sound was lost in the room’s own noise, so the ${surface} may be better still.`,
   };
 }

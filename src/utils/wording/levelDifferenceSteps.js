@@ -20,7 +20,7 @@ export function describeListeningStep(side, surface) {
       }
     : {
         title: 'On the quiet side',
-        message: `Leave the sound playing, ${CROSSING_INSTRUCTIONS[surface]}. Move slowly between three spots, a step from the ${surface}.`,
+        message: `Leave the second phone as it is, ${CROSSING_INSTRUCTIONS[surface]}. Move slowly between three spots, a step from the ${surface}.`,
       };
 }
 
@@ -46,7 +46,7 @@ const FAULTS = {
   sidesSwapped: {
     title: 'It was louder on this side',
     message:
-      'Listen on the side away from the second phone. If its volume or place has changed, start again.',
+      'Listen on the side away from the second phone. If its volume or place has changed, start over.',
   },
 };
 
