@@ -42,12 +42,13 @@ export function createRecordId() {
   return nanoid(RECORD_ID_LENGTH);
 }
 
-function assertMatchesSchema(schema, value, path) {
-  const { issues } = v.safeParse(schema, value, { abortEarly: true });
-  if (issues) {
-    const fieldPath = [path, v.getDotPath(issues[0])].filter(Boolean).join('.');
-    throw new StorageError('corrupt', `${fieldPath} is invalid: ${issues[0].message}`);
-  }
+function assertMatchesSchema(schema, value, name, index) {
+  if (v.is(schema, value)) return;
+  const [issue] = v.safeParse(schema, value).issues;
+  const path = [name, index, v.getDotPath(issue)].filter(
+    (part) => part !== undefined && part !== null,
+  );
+  throw new StorageError('corrupt', `${path.join('.')} is invalid: ${issue.message}`);
 }
 
 function assertCollectionValid(records, name, validRecords) {
@@ -56,8 +57,7 @@ function assertCollectionValid(records, name, validRecords) {
   if (collection === validRecords[name]) return;
   const validItems = new Set(validRecords[name]);
   collection.forEach((item, index) => {
-    if (!validItems.has(item))
-      assertMatchesSchema(COLLECTION_SCHEMAS[name], item, `${name}.${index}`);
+    if (!validItems.has(item)) assertMatchesSchema(COLLECTION_SCHEMAS[name], item, name, index);
   });
   if (getIdSet(collection).size !== collection.length) {
     throw new StorageError('corrupt', `${name} contains a duplicate id`);

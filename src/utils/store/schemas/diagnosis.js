@@ -6,6 +6,7 @@ import {
   calibrationOffsetField,
   createRangeField,
   idField,
+  numberArrayField,
   numberField,
   positionField,
   timestampField,
@@ -34,7 +35,7 @@ export const positionReadingSchema = v.strictObject({
   bands: bandsField,
   durationSec: numberField,
   // The 1 s levels, from which a verification estimates this reading's uncertainty.
-  secondLevelsDb: v.array(numberField),
+  secondLevelsDb: numberArrayField,
   calibrationOffsetDb: calibrationOffsetField,
 });
 

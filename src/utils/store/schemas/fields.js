@@ -3,30 +3,44 @@ import * as v from 'valibot';
 import { OCTAVE_CENTRES_HZ } from '../../acoustics/bands';
 import { POSITIONS } from '../../acoustics/weakPoint';
 
+// Each field is one v.custom predicate. A v.pipe costs several calls per value, which without a
+// JIT doubles the time to load a full store.
+
 export const MAX_CALIBRATION_OFFSET_DB = 20;
 
-export function createRangeField(minimum, maximum) {
-  return v.pipe(v.number(), v.minValue(minimum), v.maxValue(maximum));
+// An id is part of a route's path, so it is limited to URL-safe characters.
+const ID_PATTERN = /^[\w-]{1,40}$/;
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+
+function isNumberArray(value) {
+  return Array.isArray(value) && value.every(Number.isFinite);
 }
 
-// One schema call per field keeps validation of a full store quick without a JIT.
+export function createRangeField(minimum, maximum) {
+  return v.custom(
+    (value) => typeof value === 'number' && value >= minimum && value <= maximum,
+    `Expected a number from ${minimum} to ${maximum}`,
+  );
+}
+
 export const numberField = v.custom(Number.isFinite, 'Expected a finite number');
 
+export const numberArrayField = v.custom(isNumberArray, 'Expected an array of finite numbers');
+
 export const bandsField = v.custom(
-  (bands) =>
-    Array.isArray(bands) &&
-    bands.length === OCTAVE_CENTRES_HZ.length &&
-    bands.every(Number.isFinite),
+  (bands) => isNumberArray(bands) && bands.length === OCTAVE_CENTRES_HZ.length,
   `Expected ${OCTAVE_CENTRES_HZ.length} finite octave levels`,
 );
 
-// An id is part of a route's path, so it is limited to URL-safe characters.
-export const idField = v.pipe(v.string(), v.regex(/^[\w-]{1,40}$/));
+export const idField = v.custom(
+  (value) => typeof value === 'string' && ID_PATTERN.test(value),
+  `Expected an id that matches ${ID_PATTERN}`,
+);
 
-export const timestampField = v.pipe(
-  v.string(),
-  v.check((text) => !Number.isNaN(Date.parse(text)), 'Expected a valid date'),
-  v.isoTimestamp(),
+export const timestampField = v.custom(
+  (value) =>
+    typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && !Number.isNaN(Date.parse(value)),
+  'Expected an ISO timestamp in UTC with milliseconds',
 );
 
 export const calibrationOffsetField = createRangeField(
