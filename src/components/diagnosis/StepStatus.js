@@ -2,14 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import Ear from 'lucide-react-native/icons/ear';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLiveState } from '../../hooks/useCapture';
+import { useRingSize } from '../../hooks/useRingSize';
 import { STEPS } from '../../utils/diagnosisSteps';
 import { MICROPHONE_FLOOR_DB } from '../../utils/dsp/constants';
-import { clampValue } from '../../utils/statistics';
 import { selectSettings } from '../../utils/store/selectors';
 import {
   describeHeardKnock,
@@ -77,7 +77,7 @@ function MeasuredLevel({ laeqDb, ringSize }) {
 export function StepStatus({ stepId, step }) {
   const { phase, result, capture } = step;
   const { isImpulse, maxDurationSec } = STEPS[stepId];
-  const ringSize = Math.round(clampValue(useWindowDimensions().height * 0.4 - 110, 124, 196));
+  const ringSize = useRingSize();
 
   switch (phase) {
     case 'ready':
