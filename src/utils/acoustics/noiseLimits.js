@@ -9,6 +9,8 @@ export const NOISE_LIMITS = {
   night: { quietMaxDb: 45, moderateMaxDb: 55 },
 };
 
+export const NOISE_CLASSES = ['quiet', 'moderate', 'loud'];
+
 export const HOURS = Array.from({ length: HOURS_PER_DAY }, (_, hour) => hour);
 
 /** Wraps any integer `hour` into 0 to 23. */
