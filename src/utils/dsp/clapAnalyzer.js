@@ -6,8 +6,6 @@ import { createImpulseAnalyzer } from './impulse/impulseAnalyzer';
 import { findImpulses } from './impulse/onsets';
 
 const DURATION_SEC = 5;
-// Under this margin above the background, much of the 20 dB fall is extrapolated.
-const MIN_EXACT_MARGIN_DB = 35;
 // An impulse this far under the loudest one is no clap.
 const CLAP_LEVEL_RANGE_DB = 10;
 // The capture continues this long after the decay, to measure the background there too.
@@ -40,16 +38,15 @@ function evaluateCapture(capture) {
     return { result, liveFields, isFinal: false };
   }
 
-  const { impulse, rt60Sec, marginDb, endIndex } = clap;
-  const isApproximate = marginDb < MIN_EXACT_MARGIN_DB;
-  const curveRange = { startIndex: impulse.peak.index, endIndex };
+  const { impulse, rt60Sec, isApproximate, decayEndIndex } = clap;
+  const curveRange = { startIndex: impulse.peak.index, endIndex: decayEndIndex };
   const result = {
     rt60Sec: Math.round(1000 * rt60Sec) / 1000,
     isApproximate,
     decayCurve: getDisplayCurve(capture.envelopes.aWeighted, curveRange),
   };
   // After an approximate result the capture continues, so that a louder clap can replace it.
-  const isFinal = !isApproximate && endIndex + SETTLE_BLOCKS <= capture.blockCount;
+  const isFinal = !isApproximate && decayEndIndex + SETTLE_BLOCKS <= capture.blockCount;
   return { result, liveFields, isFinal };
 }
 

@@ -1,47 +1,22 @@
 import { roundDb } from '../acoustics/decibels';
 import { getMedian } from '../statistics';
-import { estimateBackgroundPower } from './impulse/background';
 import { getDisplayCurve } from './impulse/displayCurve';
 import { countBlocks } from './impulse/envelope';
 import { createImpulseAnalyzer } from './impulse/impulseAnalyzer';
-import { measureKnock } from './impulse/knock';
-import { findImpulses } from './impulse/onsets';
+import { findKnocks } from './impulse/knockSeries';
 
 const DURATION_SEC = 8;
 // `band` is the 125 to 500 Hz octaves, and `low` the 63 to 250 Hz octaves.
 const BANDS = { band: { lowHz: 88, highHz: 710 }, low: { lowHz: 45, highHz: 354 } };
-const REQUESTED_KNOCK_COUNT = 3;
+export const REQUESTED_KNOCK_COUNT = 3;
 const MIN_VALID_KNOCK_COUNT = 2;
-// An impulse this far under the knocks is handling noise or a footstep.
-const KNOCK_LEVEL_RANGE_DB = 15;
+// Among many rejected sounds, a few pass every check by chance.
+const MIN_VALID_SHARE = 0.4;
 // A knock agrees with the median decay if neither exceeds the other by this ratio and margin.
 const AGREEMENT = { ratio: 1.25, marginMs: 5 };
 const MIN_CURVE_MS = 200;
 // Where failures are equally frequent, the earlier one is reported.
 const FAILURE_CODES = ['clipped', 'gated', 'tooSoft', 'unclearDecay'];
-
-function findKnocks(capture) {
-  const { envelopes, blockCount, firstOnsetIndex } = capture;
-  const bandPower = estimateBackgroundPower(envelopes.band, capture);
-  const impulses = findImpulses(envelopes.band, { blockCount, backgroundPower: bandPower }).filter(
-    ({ startIndex }) => startIndex >= firstOnsetIndex,
-  );
-  if (impulses.length === 0) return [];
-
-  // The second loudest impulse is the reference, so that one slammed door hides no knock.
-  const levelsDb = impulses.map(({ peak }) => peak.levelDb).sort((first, second) => second - first);
-  const minLevelDb = (levelsDb[1] ?? levelsDb[0]) - KNOCK_LEVEL_RANGE_DB;
-  const loudImpulses = impulses.filter(({ peak }) => peak.levelDb >= minLevelDb);
-  const background = {
-    bandPower,
-    aWeightedPower: estimateBackgroundPower(envelopes.aWeighted, capture),
-    endIndex: loudImpulses[0].startIndex,
-  };
-  return loudImpulses.map((impulse) => ({
-    impulse,
-    ...measureKnock(capture, impulse, background),
-  }));
-}
 
 function getFailureCode(knocks) {
   if (knocks.length === 0) return 'noKnock';
@@ -83,6 +58,10 @@ function combineKnocks(capture, knocks) {
   const agreeingKnocks = validKnocks.filter((knock) => isAgreeing(knock.decayMs, decayMs));
   if (agreeingKnocks.length < MIN_VALID_KNOCK_COUNT) {
     return createFailedResult(knocks, 'unclearDecay');
+  }
+  const unclippedCount = knocks.filter(({ errorCode }) => errorCode !== 'clipped').length;
+  if (validKnocks.length < MIN_VALID_SHARE * unclippedCount) {
+    return createFailedResult(knocks, getFailureCode(knocks));
   }
 
   const getDistanceMs = (knock) => Math.abs(knock.decayMs - decayMs);

@@ -1,4 +1,4 @@
-import { convertDbToPower } from '../../acoustics/decibels';
+import { convertDbToPower, convertPowerToDb } from '../../acoustics/decibels';
 import { getMean, getPercentile } from '../../statistics';
 import { countBlocks, getIntervalPowers } from './envelope';
 
@@ -20,4 +20,27 @@ export function estimateBackgroundPower(envelope, { blockCount, isZeroBlock }) {
   if (powers.length === 0) return 0;
   const maxPower = MARGIN_RATIO * getPercentile(powers, QUIET_PERCENT);
   return getMean(powers.filter((power) => power <= maxPower));
+}
+
+const BUSY_PERCENT = 75;
+
+/**
+ * Returns the A-weighted level that an impulse must stand out from. It is the background, unless
+ * other sound, such as talking, fills over a quarter of the time outside `impulseRanges`; then it
+ * is the LAeq of that time.
+ */
+export function estimateAmbientDb({ envelopes, blockCount }, impulseRanges, backgroundPower) {
+  const isOutsideImpulses = (_, intervalIndex) =>
+    impulseRanges.every(
+      ({ startIndex, endIndex }) =>
+        (intervalIndex + 1) * INTERVAL_BLOCKS <= startIndex ||
+        intervalIndex * INTERVAL_BLOCKS >= endIndex,
+    );
+  const range = { startIndex: 0, endIndex: blockCount };
+  const powers = getIntervalPowers(envelopes.aWeighted, range, INTERVAL_BLOCKS).filter(
+    isOutsideImpulses,
+  );
+  const isBusy =
+    powers.length > 0 && getPercentile(powers, BUSY_PERCENT) > MARGIN_RATIO * backgroundPower;
+  return convertPowerToDb(isBusy ? getMean(powers) : backgroundPower);
 }

@@ -1,53 +1,99 @@
 import { convertPowerToDb } from '../../acoustics/decibels';
 import { getMean } from '../../statistics';
-import { findDecayTail } from './decayTail';
-import { hasDigitalSilence } from './noiseGate';
-import { fitT20Blocks, getEnergyDecayCurve } from './reverbTime';
+import { estimateAmbientDb } from './background';
+import { findReboundIndex, hasCliff } from './clapShape';
+import { getClippedShares, restoreClippedPower } from './clipping';
+import { countBlocks } from './envelope';
+import { hasBackgroundDip, hasDigitalSilence, isBackgroundMuted } from './noiseGate';
+import { findImpulseTail, measureOctaveDecay } from './octaveDecay';
 
 export const OCTAVE_BANDS = {
-  octave500: { lowHz: 500 / Math.SQRT2, highHz: 500 * Math.SQRT2, order: 3 },
-  octave1000: { lowHz: 1000 / Math.SQRT2, highHz: 1000 * Math.SQRT2, order: 3 },
+  octave500: { lowHz: 500 / Math.SQRT2, highHz: 500 * Math.SQRT2 },
+  octave1000: { lowHz: 1000 / Math.SQRT2, highHz: 1000 * Math.SQRT2 },
 };
 
 const MIN_PEAK_ABOVE_BACKGROUND_DB = 25;
-const MIN_BAND_RANGE_DB = 10;
-const MIN_INTERRUPTED_RANGE_DB = 25;
-const RT60_LIMITS_SEC = { minimum: 0.08, maximum: 4 };
+// Under this margin above the background, much of the 20 dB fall is extrapolated.
+const MIN_EXACT_PEAK_ABOVE_BACKGROUND_DB = 35;
+const MIN_DECAY_BLOCKS = countBlocks(120);
+// The octave filters ring too long to measure less, and no room in a home has more.
+const MIN_RT60_SEC = 0.08;
+const MAX_RT60_SEC = 4;
+// Adjacent octaves of a room differ less than this, so another sound has lengthened one of them.
+const MAX_OCTAVE_RATIO = 2.2;
+// The time after a decay in which a gate or gain control shows as a dip in the background.
+const DIP_BLOCKS = countBlocks(350);
 
-function measureOctave(capture, impulse, { name, backgroundPower, firstIndex }) {
-  const envelope = capture.envelopes[name];
-  const tail = findDecayTail(envelope, impulse, backgroundPower);
-  if (!tail || tail.rangeDb < MIN_BAND_RANGE_DB) return { tail, rt60Sec: null };
-  const { startIndex } = impulse;
-  const curveDb = getEnergyDecayCurve(envelope, { startIndex, tail, backgroundPower });
-  const t20Blocks = fitT20Blocks(curveDb, { firstIndex, slopeDbPerBlock: tail.slopeDbPerBlock });
-  return { tail, rt60Sec: t20Blocks && t20Blocks * capture.blockSec };
+function isPlausible(octaveTimesSec) {
+  const rt60Sec = getMean(octaveTimesSec);
+  const octaveRatio = Math.max(...octaveTimesSec) / Math.min(...octaveTimesSec);
+  return rt60Sec >= MIN_RT60_SEC && rt60Sec <= MAX_RT60_SEC && octaveRatio <= MAX_OCTAVE_RATIO;
 }
 
-export function measureClap(capture, impulse, backgroundPowers) {
-  const marginDb = impulse.peak.levelDb - convertPowerToDb(backgroundPowers.aWeighted);
-  if (
-    hasDigitalSilence(capture, {
-      startIndex: impulse.startIndex,
-      endIndex: impulse.peak.index + 50,
-    })
-  )
-    return { errorCode: 'gated' };
-  if (marginDb < MIN_PEAK_ABOVE_BACKGROUND_DB) return { errorCode: 'tooSoft' };
+function isGated(capture, { startIndex, endIndex, peak }, { decayEndIndex, backgroundPower }) {
+  const decayRange = { startIndex: peak.index, endIndex };
+  const dipRange = { startIndex, endIndex: Math.min(decayEndIndex + DIP_BLOCKS, endIndex) };
+  return (
+    isBackgroundMuted(backgroundPower) ||
+    hasDigitalSilence(capture, { startIndex, endIndex: decayEndIndex }) ||
+    hasCliff(capture.envelopes.aWeighted, decayRange, backgroundPower) ||
+    hasBackgroundDip(capture, dipRange, startIndex)
+  );
+}
+
+function measureDecay(capture, impulse, backgroundPowers) {
+  const { startIndex, endIndex } = impulse;
+  const interruptionCode = endIndex < capture.blockCount ? 'multipleClaps' : 'truncated';
+  if (endIndex - startIndex < MIN_DECAY_BLOCKS) return { errorCode: interruptionCode };
+
+  const clippedShares = getClippedShares(capture, impulse);
+  const getEnvelope = (name) =>
+    restoreClippedPower(capture.envelopes[name], impulse, clippedShares);
+  const backgroundPower = backgroundPowers.aWeighted;
+  const wideBandTail = findImpulseTail(getEnvelope('aWeighted'), backgroundPower);
+  const decayEndIndex = wideBandTail ? startIndex + wideBandTail.endIndex : endIndex;
+  if (isGated(capture, impulse, { decayEndIndex, backgroundPower })) return { errorCode: 'gated' };
+  if (!wideBandTail) return { errorCode: interruptionCode };
+
   const octaves = Object.keys(OCTAVE_BANDS).map((name) =>
-    measureOctave(capture, impulse, {
-      name,
+    measureOctaveDecay(getEnvelope(name), {
       backgroundPower: backgroundPowers[name],
-      firstIndex: 0,
+      wideBandTail,
     }),
   );
-  const isInterrupted = ({ tail }) =>
-    !tail || (!tail.hasReachedFloor && tail.rangeDb < MIN_INTERRUPTED_RANGE_DB);
-  const measured = octaves.filter((octave) => octave.rt60Sec && !isInterrupted(octave));
-  if (measured.length === 0)
-    return { errorCode: impulse.endIndex < capture.blockCount ? 'multipleClaps' : 'truncated' };
-  const rt60Sec = getMean(measured.map((octave) => octave.rt60Sec));
-  if (rt60Sec < RT60_LIMITS_SEC.minimum || rt60Sec > RT60_LIMITS_SEC.maximum)
-    return { errorCode: 'unclearDecay' };
-  return { rt60Sec, marginDb, endIndex: Math.max(...measured.map(({ tail }) => tail.endIndex)) };
+  const clearOctaves = octaves.filter(Boolean);
+  const isOctaveMissing = clearOctaves.length < octaves.length;
+  if (
+    clearOctaves.some(({ isInterrupted }) => isInterrupted) ||
+    (isOctaveMissing && !wideBandTail.hasReachedFloor)
+  ) {
+    return { errorCode: interruptionCode };
+  }
+  if (clearOctaves.length === 0) return { errorCode: 'tooSoft' };
+  const timesSec = clearOctaves.map(({ t20Blocks }) => t20Blocks * capture.blockSec);
+  if (!isPlausible(timesSec)) return { errorCode: 'unclearDecay' };
+  return { rt60Sec: getMean(timesSec), decayEndIndex, isApproximate: isOctaveMissing };
+}
+
+/**
+ * Measures one impulse. `backgroundPowers` has the background of each of the capture's envelopes.
+ * Returns `{ rt60Sec, isApproximate, decayEndIndex }` or `{ errorCode }`.
+ */
+export function measureClap(capture, impulse, backgroundPowers) {
+  const envelope = capture.envelopes.aWeighted;
+  const backgroundDb = convertPowerToDb(backgroundPowers.aWeighted);
+  if (impulse.peak.levelDb - backgroundDb < MIN_PEAK_ABOVE_BACKGROUND_DB) {
+    return { errorCode: 'tooSoft' };
+  }
+
+  const endIndex = findReboundIndex(envelope, impulse, backgroundPowers.aWeighted);
+  const decay = measureDecay(capture, { ...impulse, endIndex }, backgroundPowers);
+  if (decay.errorCode) return decay;
+
+  const clapRange = { startIndex: impulse.startIndex, endIndex: decay.decayEndIndex };
+  const ambientDb = estimateAmbientDb(capture, [clapRange], backgroundPowers.aWeighted);
+  const marginDb = impulse.peak.levelDb - ambientDb;
+  if (marginDb < MIN_PEAK_ABOVE_BACKGROUND_DB) return { errorCode: 'tooSoft' };
+  const isApproximate = decay.isApproximate || marginDb < MIN_EXACT_PEAK_ABOVE_BACKGROUND_DB;
+  return { ...decay, isApproximate };
 }

@@ -1,62 +1,92 @@
 import { convertDbToPower, convertPowerToDb } from '../../acoustics/decibels';
-import { countBlocks, getIntervalPowers, WINDOW_BLOCKS } from './envelope';
+import { clampValue } from '../../statistics';
+import { getIntervalPowers, WINDOW_BLOCKS } from './envelope';
 import { fitLine } from './lineFit';
 
-// Lundeby's method: average over intervals in which the level falls about 2 dB, and fit a line to
-// the last part of the decay that stands clear of the noise.
-const INTERVAL_FALL_DB = 2;
-const LATE_RANGE_DB = 20;
-const ITERATION_COUNT = 3;
-const MIN_INTERVAL_COUNT = 3;
-const FIRST_INTERVAL_BLOCKS = countBlocks(20);
-// T20 ends 25 dB down, and the energy under this level adds nothing to it.
-const MAX_RANGE_DB = 50;
+// T20 ends 25 dB down, and energy further down than this adds nothing to it.
+const MAX_RANGE_DB = 45;
+// The tail's line is fitted between these levels relative to the floor.
+const FIT_TOP_DB = 12;
+const FIT_BOTTOM_DB = -20;
+// The line replaces the measured decay from this level relative to the floor.
+const TRUNCATION_DB = -2;
+// The loudest intervals hold the direct sound, which is no part of the room's decay.
+const DIRECT_INTERVAL_COUNT = 3;
+const MIN_INTERVAL_COUNT = 4;
+const ITERATION_COUNT = 6;
+// A larger excess over the line is another sound, and counts as no more than this.
+const MAX_RELATIVE_RESIDUAL = 3;
+const DB_PER_NEPER = 10 / Math.LN10;
 
-function fitLateDecay(envelope, range, { backgroundPower, intervalBlocks }) {
-  const levelsDb = getIntervalPowers(envelope, range, intervalBlocks).map((power) =>
-    convertPowerToDb(power - backgroundPower),
+/** Returns the straight line from the first of `powers` to where three in a row reach the floor. */
+function estimateLine(powers, { backgroundPower, floorDb }) {
+  const floorEnergy = 3 * (backgroundPower + convertDbToPower(floorDb));
+  const floorIndex = powers.findIndex(
+    (power, index) => power + powers[index + 1] + powers[index + 2] < floorEnergy,
   );
-  const peakDb = Math.max(...levelsDb);
-  const peakIndex = levelsDb.indexOf(peakDb);
-  const floorDb = Math.max(convertPowerToDb(backgroundPower) + 0, peakDb - MAX_RANGE_DB);
-  // One low interval can be a fluctuation, so the decay ends at the first two.
-  const floorIndex = levelsDb.findIndex(
-    (levelDb, index) => index > peakIndex && levelDb < floorDb && !(levelsDb[index + 1] >= floorDb),
-  );
-  const endIndex = floorIndex < 0 ? levelsDb.length : floorIndex;
-  const topDb = Math.max(floorDb, levelsDb[endIndex - 1]) + LATE_RANGE_DB;
-  const startIndex = levelsDb.findIndex((levelDb, index) => index > peakIndex && levelDb <= topDb);
-  const firstIndex = Math.max(Math.min(startIndex, endIndex - MIN_INTERVAL_COUNT), peakIndex);
-  const lateLevelsDb = levelsDb
-    .slice(firstIndex, endIndex)
-    .map((levelDb) => Math.max(levelDb, floorDb - 3));
-  if (lateLevelsDb.length < MIN_INTERVAL_COUNT) return null;
+  const peakDb = convertPowerToDb(powers[0]);
+  if (floorIndex >= 0) return { intercept: peakDb, slope: (floorDb - peakDb) / (floorIndex + 1) };
+  return fitLine(powers.map(convertPowerToDb));
+}
 
-  const { slope, intercept } = fitLine(lateLevelsDb);
-  if (!(slope < 0)) return null;
-  // A level stands for the middle of its interval.
-  const endLevelDb = intercept + slope * (lateLevelsDb.length - 0.5);
-  return {
-    endIndex: range.startIndex + endIndex * intervalBlocks,
-    endPower: convertDbToPower(endLevelDb),
-    slopeDbPerBlock: slope / intervalBlocks,
-    rangeDb: peakDb - endLevelDb,
-    hasReachedFloor: floorIndex >= 0,
-  };
+function getIndexAtLevel({ slope, intercept }, levelDb) {
+  return Math.round((levelDb - intercept) / slope);
 }
 
 /**
- * Finds where the decay in `range` meets the background, and the line that it follows there.
+ * Returns a better line for "decay plus background": one Fisher-scoring step of the maximum
+ * likelihood fit. Unlike a fit to levels, it needs no logarithm of a noise-subtracted power, so it
+ * stays unbiased where the decay sinks into the noise.
+ */
+function refineLine(line, powers, { backgroundPower, floorDb }) {
+  const lastStartIndex = powers.length - MIN_INTERVAL_COUNT;
+  const topIndex = Math.max(getIndexAtLevel(line, floorDb + FIT_TOP_DB), DIRECT_INTERVAL_COUNT);
+  const startIndex = Math.min(topIndex, lastStartIndex);
+  const bottomIndex = getIndexAtLevel(line, floorDb + FIT_BOTTOM_DB);
+  const endIndex = clampValue(bottomIndex, startIndex + MIN_INTERVAL_COUNT, powers.length);
+  const levelsDb = [];
+  const weights = [];
+  for (let index = startIndex; index < endIndex; index++) {
+    const levelDb = line.intercept + line.slope * index;
+    const decayPower = convertDbToPower(levelDb);
+    const expectedPower = decayPower + backgroundPower;
+    const residual = Math.min(powers[index] / expectedPower - 1, MAX_RELATIVE_RESIDUAL);
+    levelsDb.push(levelDb + (DB_PER_NEPER * residual * expectedPower) / decayPower);
+    weights.push((decayPower / expectedPower) ** 2);
+  }
+  const { slope, intercept } = fitLine(levelsDb, weights);
+  return { slope, intercept: intercept - slope * startIndex };
+}
+
+/**
+ * Finds where the decay in `range`, which starts at its peak, meets the background, and the line
+ * that it follows there.
  * Returns `{ endIndex, endPower, slopeDbPerBlock, rangeDb, hasReachedFloor }`, or null if nothing
- * decays. `hasReachedFloor` is false if `range` ends first.
+ * decays. `rangeDb` is the line's fall from the peak to the floor. `hasReachedFloor` is false if
+ * `range` ends first.
  */
 export function findDecayTail(envelope, range, backgroundPower) {
-  const fitIntervals = (intervalBlocks) =>
-    fitLateDecay(envelope, range, { backgroundPower, intervalBlocks });
-  let tail = fitIntervals(FIRST_INTERVAL_BLOCKS) ?? fitIntervals(WINDOW_BLOCKS);
-  for (let iteration = 1; tail && iteration < ITERATION_COUNT; iteration++) {
-    const intervalBlocks = Math.round(-INTERVAL_FALL_DB / tail.slopeDbPerBlock);
-    tail = fitIntervals(Math.max(intervalBlocks, WINDOW_BLOCKS)) ?? tail;
+  const powers = getIntervalPowers(envelope, range, WINDOW_BLOCKS);
+  if (powers.length < DIRECT_INTERVAL_COUNT + MIN_INTERVAL_COUNT) return null;
+  const peakDb = convertPowerToDb(powers[0]);
+  const floorDb = Math.max(convertPowerToDb(backgroundPower), peakDb - MAX_RANGE_DB);
+  const noise = { backgroundPower, floorDb };
+
+  let line = estimateLine(powers, noise);
+  for (let iteration = 0; iteration < ITERATION_COUNT && line.slope < 0; iteration++) {
+    line = refineLine(line, powers, noise);
   }
-  return tail;
+  if (!(line.slope < 0)) return null;
+
+  const truncationIndex = getIndexAtLevel(line, floorDb + TRUNCATION_DB);
+  const intervalCount = clampValue(truncationIndex, DIRECT_INTERVAL_COUNT, powers.length);
+  // A level stands for the middle of its interval.
+  const getStartLevelDb = (index) => line.intercept + line.slope * (index - 0.5);
+  return {
+    endIndex: range.startIndex + intervalCount * WINDOW_BLOCKS,
+    endPower: convertDbToPower(getStartLevelDb(intervalCount)),
+    slopeDbPerBlock: line.slope / WINDOW_BLOCKS,
+    rangeDb: Math.min(peakDb, line.intercept) - floorDb,
+    hasReachedFloor: truncationIndex <= powers.length,
+  };
 }

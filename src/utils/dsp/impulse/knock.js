@@ -1,15 +1,12 @@
 import { convertPowerToDb } from '../../acoustics/decibels';
-import { MICROPHONE_FLOOR_DB } from '../constants';
 import { isClipped } from './clipping';
-import { countBlocks, findPeak, getMeanPower } from './envelope';
+import { countBlocks, findPeak, getMeanPower, WINDOW_BLOCKS } from './envelope';
 import { getDecayMs, isTailCut, traceDecay } from './knockDecay';
-import { hasBackgroundDip, hasDigitalSilence } from './noiseGate';
+import { hasBackgroundDip, hasDigitalSilence, isBackgroundMuted } from './noiseGate';
 
-const MIN_PEAK_ABOVE_BACKGROUND_DB = 20;
+export const MIN_PEAK_ABOVE_BACKGROUND_DB = 20;
 // A fall of 20 dB must end 6 dB above the noise in the same band.
 const MIN_BAND_PEAK_ABOVE_BACKGROUND_DB = 26;
-// No phone microphone is this quiet, so a gate has turned a lower background down.
-const MIN_BACKGROUND_DB = MICROPHONE_FLOOR_DB - 15;
 const ATTACK_BLOCKS = countBlocks(50);
 // The time after a decay in which a gate or gain control shows as a dip in the background.
 const TAIL_BLOCKS = countBlocks(350);
@@ -34,8 +31,9 @@ function getLowBandRatio(capture, attackRange) {
 /**
  * Measures one impulse. `background` is `{ aWeightedPower, bandPower, endIndex }`, where `endIndex`
  * is the start of the first knock.
- * Returns `{ peakDb, lowBandRatio, decayMs, errorCode, isDecided, settledIndex }`. `isDecided` is
- * false while more samples could complete the decay; none after `settledIndex` affect the knock.
+ * Returns `{ peakDb, lowBandRatio, decayMs, errorCode, decayRange, isDecided, settledIndex }`.
+ * `isDecided` is false while more samples could complete the decay, and no sample after
+ * `settledIndex` affects the knock.
  */
 export function measureKnock(capture, impulse, background) {
   const { startIndex, endIndex, peak } = impulse;
@@ -49,14 +47,15 @@ export function measureKnock(capture, impulse, background) {
   const decayMs = getDecayMs(trace, capture.blockSec);
 
   function findErrorCode() {
-    const crestRange = { startIndex, endIndex: peak.index + ATTACK_BLOCKS / 5 };
+    const crestRange = { startIndex, endIndex: peak.index + WINDOW_BLOCKS };
     if (isClipped(capture.getSamples(crestRange))) return 'clipped';
-    if (hasDigitalSilence(capture, tracedRange) || backgroundDb < MIN_BACKGROUND_DB) return 'gated';
+    if (hasDigitalSilence(capture, tracedRange) || isBackgroundMuted(background.aWeightedPower))
+      return 'gated';
     if (peakDb - backgroundDb < MIN_PEAK_ABOVE_BACKGROUND_DB) return 'tooSoft';
     const bandMarginDb = peak.levelDb - convertPowerToDb(background.bandPower);
     if (bandMarginDb < MIN_BAND_PEAK_ABOVE_BACKGROUND_DB) return 'tooSoft';
     if (decayMs === null || peak.index > startIndex + ATTACK_BLOCKS) return 'unclearDecay';
-    if (isTailCut(trace) || hasBackgroundDip(capture, tailRange, background.endIndex)) {
+    if (isTailCut(trace, decayMs) || hasBackgroundDip(capture, tailRange, background.endIndex)) {
       return 'gated';
     }
     return undefined;
@@ -70,6 +69,6 @@ export function measureKnock(capture, impulse, background) {
     errorCode,
     isDecided: trace.isHeld || endIndex < capture.blockCount,
     settledIndex,
-    trace,
+    decayRange: { startIndex, endIndex: peak.index + trace.crossingIndex },
   };
 }

@@ -12,6 +12,14 @@ const MAX_DECAY_BLOCKS = countBlocks(1000);
 // A decay that the next knock interrupts is extrapolated only if its line has fallen this far.
 const MIN_INTERRUPTED_DECAY_DB = 10;
 
+// The attack and the 10 ms window round off a short decay most, so its limit is
+// baseDb + scaleDbMs / decayMs. About 3% of simulated knocks that no gate touched exceed it.
+// A decay too long to be heavy gets the more lenient longDb.
+const BULGE_LIMIT = { baseDb: 1, scaleDbMs: 50, longDb: 3 };
+const CLIFF_LIMIT = { baseDb: 4.5, scaleDbMs: 120, longDb: 12 };
+const EXPLAINED_RATE_RATIO = 1.5;
+const FIRST_CLIFF_INDEX = countBlocks(6);
+
 /**
  * Follows the noise-subtracted envelope from the impulse's peak until it stays 20 dB down.
  * Returns `levelsDb` (one a block, relative to the peak), `crossingIndex` (into `levelsDb`, of the
@@ -48,22 +56,34 @@ export function getDecayMs({ levelsDb, crossingIndex, isHeld }, blockSec) {
   return Math.max(DECAY_DB / fallDb, 1) * levelsDb.length * blockMs;
 }
 
-export function getShape({ levelsDb, crossingIndex }) {
-  const upper = levelsDb.slice(0, crossingIndex);
-  const bulgeDb = getMean(upper) + DECAY_DB / 2;
-  let dropDb = 0;
-  for (
-    let index = Math.max(crossingIndex - 5, 0);
-    index < crossingIndex && index + 6 < levelsDb.length;
-    index++
-  ) {
-    dropDb = Math.max(dropDb, levelsDb[index] - Math.max(...levelsDb.slice(index + 6, index + 20)));
-  }
-  return { bulgeDb, dropDb };
+/** Returns how far the decay's mean lies above a straight 20 dB fall of the same length. */
+function getBulgeDb({ levelsDb, crossingIndex }) {
+  return getMean(levelsDb.slice(0, crossingIndex)) + DECAY_DB / 2;
 }
 
-export function isTailCut(trace) {
+/** Returns the largest lasting fall in 10 ms, less what the rate before it explains. */
+function getCliffDb({ levelsDb, crossingIndex }) {
+  const laterMaximaDb = [...levelsDb];
+  for (let index = levelsDb.length - 2; index >= 0; index--) {
+    laterMaximaDb[index] = Math.max(levelsDb[index], laterMaximaDb[index + 1]);
+  }
+  const endIndex = Math.min(crossingIndex, levelsDb.length - WINDOW_BLOCKS);
+  let cliffDb = 0;
+  for (let index = FIRST_CLIFF_INDEX; index < endIndex; index++) {
+    const fallDb = laterMaximaDb[index] - laterMaximaDb[index + WINDOW_BLOCKS];
+    const meanFallDb = (-laterMaximaDb[index] * WINDOW_BLOCKS) / index;
+    cliffDb = Math.max(cliffDb, fallDb - EXPLAINED_RATE_RATIO * meanFallDb);
+  }
+  return cliffDb;
+}
+
+/**
+ * Returns whether the traced decay speeds up, as when a gate closes on it. A free vibration falls
+ * along a straight line or slows down.
+ */
+export function isTailCut(trace, decayMs) {
   if (trace.crossingIndex === trace.levelsDb.length) return false;
-  const { bulgeDb } = getShape(trace);
-  return bulgeDb > 3;
+  const getLimitDb = ({ longDb, baseDb, scaleDbMs }) =>
+    decayMs < HEAVY_MAX_DECAY_MS ? baseDb + scaleDbMs / decayMs : longDb;
+  return getBulgeDb(trace) > getLimitDb(BULGE_LIMIT) || getCliffDb(trace) > getLimitDb(CLIFF_LIMIT);
 }

@@ -2,6 +2,14 @@ import { convertDbToPower } from '../../acoustics/decibels';
 import { getPercentile } from '../../statistics';
 import { countBlocks, getIntervalPowers, WINDOW_BLOCKS } from './envelope';
 
+// A raw 0 dB is 112 dB under full scale, which is less than any phone microphone's own noise.
+const MIN_BACKGROUND_POWER = convertDbToPower(0);
+
+/** Returns whether the A-weighted `backgroundPower` is so low that a gate must have muted it. */
+export function isBackgroundMuted(backgroundPower) {
+  return backgroundPower < MIN_BACKGROUND_POWER;
+}
+
 const LOOKBACK_BLOCKS = countBlocks(30);
 
 /** Returns whether 10 ms of exact zeros lie inside a range or just before it. */
@@ -16,7 +24,7 @@ export function hasDigitalSilence({ isZeroBlock, blockCount }, { startIndex, end
 }
 
 const DIP_INTERVAL_BLOCKS = countBlocks(40);
-const DIP_RATIO = convertDbToPower(-6);
+const DIP_RATIO = convertDbToPower(-4.5);
 const MIN_REFERENCE_INTERVAL_COUNT = 5;
 const QUIET_PERCENT = 20;
 

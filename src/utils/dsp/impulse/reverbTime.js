@@ -3,41 +3,37 @@ import { fitLine } from './lineFit';
 
 // ISO 3382 T20: the line from 5 to 25 dB under the total energy, extrapolated to 60 dB.
 const FIT_START_DB = -5;
-const FIT_RANGE_DB = 20;
+const FIT_END_DB = -25;
 const REVERBERATION_DB = 60;
 const MIN_FIT_BLOCKS = 5;
+// This bounds the extrapolation of a tail that hardly falls.
+const MAX_CURVE_BLOCKS = 2500;
 
 /**
- * Returns the Schroeder curve from `startIndex` to the end of `tail`: for each block, the energy
- * still to come in dB relative to the total. The background is subtracted, and the energy that
- * `tail` extrapolates beyond its end is added.
+ * Returns the Schroeder curve of `envelope`: for each block, the energy still to come, in dB
+ * relative to the total. The background is subtracted. From `tail.endIndex` on, the tail's line
+ * replaces the measurement, and the curve follows it to the end of the T20 range.
  */
-export function getEnergyDecayCurve(envelope, { startIndex, tail, backgroundPower }) {
+export function getEnergyDecayCurve(envelope, { tail, backgroundPower }) {
   const { endIndex, endPower, slopeDbPerBlock } = tail;
   const tailEnergy = endPower / -Math.log(convertDbToPower(slopeDbPerBlock));
   const getRemainingEnergy = (index) =>
     envelope[endIndex] - envelope[index] - backgroundPower * (endIndex - index) + tailEnergy;
-  const totalEnergy = getRemainingEnergy(startIndex);
-  return Array.from({ length: endIndex - startIndex + 1 }, (_, offset) =>
-    convertPowerToDb(getRemainingEnergy(startIndex + offset) / totalEnergy),
+  const totalEnergy = getRemainingEnergy(0);
+  const curveDb = Array.from({ length: endIndex + 1 }, (_, index) =>
+    convertPowerToDb(getRemainingEnergy(index) / totalEnergy),
   );
+  while (curveDb[curveDb.length - 1] >= FIT_END_DB && curveDb.length < MAX_CURVE_BLOCKS) {
+    curveDb.push(curveDb[curveDb.length - 1] + slopeDbPerBlock);
+  }
+  return curveDb;
 }
 
-/**
- * Returns the T20 of `curveDb` in blocks, or null if the fall is too sudden to fit. The fit starts
- * no earlier than `firstIndex`. Past its end, the curve continues at `slopeDbPerBlock`.
- */
-export function fitT20Blocks(curveDb, { firstIndex, slopeDbPerBlock }) {
-  const lastIndex = curveDb.length - 1;
-  const getLevelDb = (index) =>
-    index <= lastIndex
-      ? curveDb[index]
-      : curveDb[lastIndex] + (index - lastIndex) * slopeDbPerBlock;
-  const topDb = Math.min(FIT_START_DB, getLevelDb(firstIndex));
-  const levelsDb = [];
-  for (let index = firstIndex; getLevelDb(index) >= topDb - FIT_RANGE_DB; index++) {
-    if (getLevelDb(index) <= topDb || levelsDb.length > 0) levelsDb.push(getLevelDb(index));
-  }
-  if (levelsDb.length < MIN_FIT_BLOCKS) return null;
-  return -REVERBERATION_DB / fitLine(levelsDb).slope;
+/** Returns the T20 of `curveDb` in blocks, or null if the curve has no such range to fit. */
+export function fitT20Blocks(curveDb) {
+  const startIndex = curveDb.findIndex((levelDb) => levelDb <= FIT_START_DB);
+  const endIndex = curveDb.findIndex((levelDb) => levelDb < FIT_END_DB);
+  if (endIndex - startIndex < MIN_FIT_BLOCKS) return null;
+  const { slope } = fitLine(curveDb.slice(startIndex, endIndex));
+  return slope < 0 ? -REVERBERATION_DB / slope : null;
 }
