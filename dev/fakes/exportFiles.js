@@ -2,11 +2,11 @@ import { waitForDelay } from './clock';
 
 /**
  * In-memory `fileSystem`, `printer`, `filePicker` and `fileSharing` over one map of files. A "PDF"
- * holds the HTML that was printed. `dialogs` stands in for the system's user interface:
+ * holds the HTML that was printed. `host` stands in for the system, with `loadFonts()`,
  * `showSharedFile(file)`, and `chooseFileText()`, which resolves to text, or null to cancel.
  * Tests inject faults through each service's `behaviour`.
  */
-export function createFakeExportFiles({ clock, dialogs }) {
+export function createFakeExportFiles({ clock, host }) {
   const files = new Map();
   let fileCount = 0;
 
@@ -53,6 +53,7 @@ export function createFakeExportFiles({ clock, dialogs }) {
   };
 
   const printer = {
+    loadFonts: host.loadFonts,
     async printToPdf(html) {
       await simulateCall(printer);
       return addFile('Print', 'output.pdf', html);
@@ -63,7 +64,7 @@ export function createFakeExportFiles({ clock, dialogs }) {
   const filePicker = {
     async pickFile() {
       await simulateCall(filePicker);
-      const text = filePicker.queuedTexts.shift() ?? (await dialogs.chooseFileText());
+      const text = filePicker.queuedTexts.shift() ?? (await host.chooseFileText());
       return text === null ? null : addFile('DocumentPicker', 'copy.json', text);
     },
     behaviour: createBehaviour(),
@@ -77,7 +78,7 @@ export function createFakeExportFiles({ clock, dialogs }) {
       // A bundled asset, such as the test sound, has no entry in `files`.
       const file = { ...options, fileName, text: files.get(options.uri)?.text };
       fileSharing.sharedFiles.push(file);
-      dialogs.showSharedFile(file);
+      host.showSharedFile(file);
     },
     behaviour: createBehaviour(),
     sharedFiles: [],

@@ -1,10 +1,14 @@
-import { BROWSER_DIALOGS } from './browserDialogs';
+import { BROWSER_HOST } from './browserHost';
 import { createFakeExportFiles } from './exportFiles';
 
 // Without a browser, nothing is shown and the picker is cancelled unless a test has queued a file.
-const HEADLESS_DIALOGS = { showSharedFile: () => {}, chooseFileText: async () => null };
+const HEADLESS_HOST = {
+  showSharedFile: () => {},
+  chooseFileText: async () => null,
+  loadFonts: async () => [],
+};
 
 export function createFakeExportServices({ clock }) {
-  const dialogs = typeof document === 'undefined' ? HEADLESS_DIALOGS : BROWSER_DIALOGS;
-  return createFakeExportFiles({ clock, dialogs });
+  const host = typeof document === 'undefined' ? HEADLESS_HOST : BROWSER_HOST;
+  return createFakeExportFiles({ clock, host });
 }

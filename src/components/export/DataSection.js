@@ -8,7 +8,6 @@ import { useRestore } from '../../hooks/useRestore';
 import { createBackupFile, createCsvFile } from '../../utils/export/exportFiles';
 import { selectRecords, selectSavedDiagnoses } from '../../utils/store/selectors';
 import { formatCount } from '../../utils/wording/format';
-import { SectionHeading } from '../common/Headings';
 import { ListCard, ListRow } from '../common/ListRow';
 import { BusyIndicator } from './BusyIndicator';
 import { FailureDialog, ShareFailureDialog } from './FailureDialog';
@@ -36,7 +35,6 @@ export function DataSection() {
 
   return (
     <>
-      <SectionHeading title="Your data" />
       <ListCard>
         <ActionRow
           icon={HardDriveDownload}

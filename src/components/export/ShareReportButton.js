@@ -1,3 +1,33 @@
-export function ShareReportButton() {
-  return null;
+import Share from 'lucide-react-native/icons/share';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { useFileShare } from '../../hooks/useFileShare';
+import { createReportFile } from '../../utils/export/exportFiles';
+import { selectSettings } from '../../utils/store/selectors';
+import { SIZES } from '../../utils/theme';
+import { IconButton } from '../common/IconButton';
+import { BusyIndicator } from './BusyIndicator';
+import { ShareFailureDialog } from './FailureDialog';
+
+/** A header action that shares a PDF of one diagnosis, or of a comparison of several. */
+export function ShareReportButton({ diagnoses }) {
+  const { calibrationOffsetDb } = useSelector(selectSettings);
+  const share = useFileShare();
+
+  function shareReport() {
+    share.shareFile((services) => createReportFile(services, { diagnoses, calibrationOffsetDb }));
+  }
+
+  if (share.isBusy) return <BusyIndicator label="Making the report" style={styles.indicator} />;
+  return (
+    <>
+      <IconButton label="Share report" icon={Share} onPress={shareReport} />
+      <ShareFailureDialog share={share} title="Could not share the report" />
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  indicator: { width: SIZES.touchTarget, height: SIZES.touchTarget },
+});

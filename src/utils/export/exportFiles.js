@@ -2,6 +2,8 @@ import { formatTimestamp } from '../wording/format';
 import { serializeBackup } from './backupFile';
 import { createFileName } from './fileNames';
 import { buildReadingsCsv } from './readingsCsv';
+import { buildComparisonReport } from './report/comparisonReport';
+import { buildDiagnosisReport } from './report/diagnosisReport';
 
 // Each create function writes a temporary file and resolves to the options of shareFile.
 
@@ -23,6 +25,23 @@ export async function createCsvFile({ clock, fileSystem }, diagnoses) {
     text: buildReadingsCsv(diagnoses),
   });
   return { uri, mimeType: 'text/csv', dialogTitle: 'Share your readings' };
+}
+
+/** Creates the report of one diagnosis, or the comparison of several. */
+export async function createReportFile(services, { diagnoses, calibrationOffsetDb }) {
+  const { clock, fileSystem, printer } = services;
+  const [diagnosis] = diagnoses;
+  const isComparison = diagnoses.length > 1;
+  const options = { createdAtMs: clock.now(), fonts: await printer.loadFonts() };
+  const html = isComparison
+    ? buildComparisonReport(diagnoses, { ...options, calibrationOffsetDb })
+    : buildDiagnosisReport(diagnosis, options);
+  const subject = isComparison ? 'comparison' : diagnosis.property.name;
+  const uri = await fileSystem.moveToExportFile({
+    uri: await printer.printToPdf(html),
+    fileName: createFileName({ subject, epochMs: options.createdAtMs, extension: 'pdf' }),
+  });
+  return { uri, mimeType: 'application/pdf', dialogTitle: 'Share the report' };
 }
 
 export function deleteExpiredExports({ clock, fileSystem }) {

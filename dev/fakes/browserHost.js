@@ -1,3 +1,7 @@
+import { Asset } from 'expo-asset';
+
+import { REPORT_FONTS } from '../../src/utils/export/report/fonts';
+
 /** Opens a report in a new tab, where the browser can print it, and downloads any other file. */
 function showSharedFile({ fileName, mimeType, text, uri }) {
   const isReport = mimeType === 'application/pdf';
@@ -19,5 +23,15 @@ function chooseFileText() {
   });
 }
 
-/** The browser's stand-ins for the share sheet and the file picker. */
-export const BROWSER_DIALOGS = { showSharedFile, chooseFileText };
+async function loadFont({ weight, assetModule }) {
+  const response = await fetch(Asset.fromModule(assetModule).uri);
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  return { weight, base64: btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join('')) };
+}
+
+/** The browser's stand-ins for the share sheet, the file picker and the bundled fonts. */
+export const BROWSER_HOST = {
+  showSharedFile,
+  chooseFileText,
+  loadFonts: () => Promise.all(REPORT_FONTS.map(loadFont)),
+};
