@@ -6,7 +6,7 @@ import { simulateCountermeasures } from './simulation';
 import { SURFACE_POSITIONS } from './weakPoint';
 
 /** Returns the effective measures that act on a surface which is known to let noise in. */
-function getCandidates(diagnosis, items) {
+export function listPlanCandidates(diagnosis, items = simulateCountermeasures(diagnosis)) {
   return items
     .map((item) => ({ ...item, countermeasure: getCountermeasure(item.countermeasureId) }))
     .filter(
@@ -65,7 +65,7 @@ function getEmptyPlanCause(items, readings) {
 export function createPlan(diagnosis, { budgetYen, isDrillingAllowed }) {
   const { readings } = diagnosis;
   const items = simulateCountermeasures(diagnosis);
-  const candidates = getCandidates(diagnosis, items).sort(
+  const candidates = listPlanCandidates(diagnosis, items).sort(
     (first, second) => first.countermeasure.costMaxYen - second.countermeasure.costMaxYen,
   );
   const allowedCandidates = candidates.filter(

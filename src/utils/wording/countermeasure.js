@@ -48,15 +48,15 @@ export function formatDrop(deltaDb) {
   return formatSignedDb(-deltaDb);
 }
 
-export function formatPrediction(item) {
+function formatPrediction(item) {
   return hasPrediction(item) ? formatDrop(item.predictedDeltaDb) : 'No figure';
 }
 
-export function getTargetLabel({ target }, { position }) {
+function getTargetLabel({ target }, { position }) {
   return target === 'gap' ? `${TARGET_LABELS[position]} gaps` : TARGET_LABELS[target];
 }
 
-export function formatSource({ sourceLabel, evidence }) {
+function formatSource({ sourceLabel, evidence }) {
   return `Source: ${sourceLabel} (${evidence})`;
 }
 
