@@ -7,7 +7,7 @@ import { formatDateTime } from './format';
 export const MIN_COMPARED_COUNT = 2;
 export const MAX_COMPARED_COUNT = 4;
 
-const COLUMN_STYLES = [
+export const COLUMN_STYLES = [
   { color: 'accent' },
   { color: 'seriesWindow', dashPattern: [9, 5] },
   { color: 'seriesWall', dashPattern: [1, 5] },
