@@ -18,8 +18,7 @@ function describePath({ position, dominantBand }) {
   return `${describeNoise(dominantBand)} and comes through the ${SURFACE_NAMES[position]}.`;
 }
 
-function describeWeakness({ target, attenuationByBand }, dominantBand, predictedDeltaDb) {
-  if (target === 'floor') return 'rubber helps only under the machine that vibrates';
+function describeWeakness({ attenuationByBand }, dominantBand, predictedDeltaDb) {
   if (predictedDeltaDb < 0) return 'this measure resonates and would make it louder';
   if (Math.max(...attenuationByBand) < MIN_USEFUL_ATTENUATION_DB) {
     return 'this measure cuts too little at any frequency';
@@ -45,6 +44,10 @@ export function describePrediction(prediction) {
   }
   if (basis === 'microphoneFloor') {
     return `It was too quiet at the ${surfaceName} for a phone to measure. Try again when you can hear the noise.`;
+  }
+  if (countermeasure.target === 'floor') {
+    const noise = mainPath ? describePath(mainPath) : `${describeNoise(dominantBand)}.`;
+    return `${noise} Rubber helps only under the machine that vibrates.`;
   }
   if (!prediction.effective) {
     const weakness = describeWeakness(countermeasure, dominantBand, predictedDeltaDb);
