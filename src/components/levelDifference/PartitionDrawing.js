@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Ellipse, G, Path, Polygon, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, Ellipse, G, Path, Polygon, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
 import { createIsometricProjection } from '../../utils/charts/isometric';
-import { FONT_FAMILIES } from '../../utils/theme';
+import { AppText } from '../common/AppText';
 import { PhoneMarker } from '../common/PhoneMarker';
+import { Row } from '../common/Row';
 
 // Two rooms in an isometric view. x runs through the partition, y along it and z up.
 const LENGTH = 2;
@@ -58,14 +59,15 @@ function SpeakerMarker({ x, y, colors }) {
   );
 }
 
-function LegendEntry({ y, label, color }) {
+function LegendEntry({ label, color }) {
+  const { colors } = useTheme();
   return (
-    <G transform={`translate(190 ${y})`} fill={color}>
-      <Circle r={4} />
-      <SvgText x={9} y={4} fontFamily={FONT_FAMILIES.bold} fontSize={12}>
+    <Row gap={5}>
+      <View style={[styles.dot, { backgroundColor: colors[color] }]} />
+      <AppText variant="captionStrong" color={color} maxFontSizeMultiplier={1.2}>
         {label}
-      </SvgText>
-    </G>
+      </AppText>
+    </Row>
   );
 }
 
@@ -88,8 +90,6 @@ export function PartitionDrawing({ surface, side }) {
   return (
     <View accessible role="img" aria-label={description} style={styles.frame}>
       <Svg width="100%" height="100%" viewBox="0 0 288 200" style={StyleSheet.absoluteFill}>
-        <LegendEntry y={12} label="Second phone" color={colors.seriesWall} />
-        <LegendEntry y={30} label="This phone" color={colors.accent} />
         <Polygon
           {...wallProps}
           fill={colors.surfaceMuted}
@@ -133,10 +133,16 @@ export function PartitionDrawing({ surface, side }) {
         )}
         {side === 'receiver' && <PhoneMarker {...listener} />}
       </Svg>
+      <View style={styles.legend}>
+        <LegendEntry label="Second phone" color="seriesWall" />
+        <LegendEntry label="This phone" color="accent" />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, minHeight: 110, maxHeight: 240 },
+  legend: { alignSelf: 'flex-end' },
+  dot: { width: 8, height: 8, borderRadius: 4 },
 });

@@ -41,8 +41,8 @@ export function SetupStep({ flow, onClose }) {
         />
         <ListRow
           icon={Play}
-          title="Play the test sound on it, loud"
-          message="In Hushgrade, open Settings, then Play test sound. Without the app, send it the file and play that on repeat."
+          title="Play the test sound, loud"
+          message="Warn the neighbours first. On that phone, open Settings in Hushgrade, then Play test sound. Or send it the file to play on repeat."
         />
       </ListCard>
       <ShareTestSoundButton />

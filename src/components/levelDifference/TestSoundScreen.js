@@ -70,8 +70,8 @@ export function TestSoundScreen() {
         <ValueRing
           label="Time until the sound stops"
           progress={isActive ? remainingSec / MAX_PLAYBACK_SEC : 0}
-          valueText={formatCountdown(isActive ? remainingSec : MAX_PLAYBACK_SEC)}
-          caption={isActive ? 'until it stops' : 'at most'}
+          valueText={isActive ? formatCountdown(remainingSec) : String(MAX_PLAYBACK_SEC / 60)}
+          caption={isActive ? 'until it stops' : 'minutes'}
           size={ringSize}
         />
       </View>
