@@ -9,6 +9,7 @@ import {
 import { TONE_BAND_CENTRES_HZ } from '../../src/utils/dsp/tonePlan';
 import { getMapRecords } from '../../src/utils/soundMap/records';
 import { upsertRecord } from '../../src/utils/store/changes';
+import { getUtf8ByteCount, MAX_STORED_BYTE_COUNT } from '../../src/utils/store/persistEngine';
 import { EMPTY_RECORDS } from '../../src/utils/store/records';
 import { PROPERTY_TEXT_LIMITS } from '../../src/utils/store/schemas/property';
 
@@ -118,4 +119,15 @@ export function addFullDiagnosis(records, { id, ...options }) {
     (current, addRecord) => addRecord(current),
     createRecords({ id, room: ECHOING_ROOM, calibrationOffsetDb: -2.5, ...options }, records),
   );
+}
+
+/** Returns valid records that exceed the store's limit, in a backup of under 5 MB. */
+export function createOversizedRecords() {
+  const [property] = createRecords(createLongestTexts('寺')).properties;
+  const propertyCount = Math.ceil(MAX_STORED_BYTE_COUNT / getUtf8ByteCount(property.notes));
+  const properties = Array.from({ length: propertyCount }, (_, index) => ({
+    ...property,
+    id: `p${index}`,
+  }));
+  return { ...EMPTY_RECORDS, properties };
 }

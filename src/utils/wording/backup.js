@@ -1,4 +1,5 @@
 import { formatCount, formatDateTime, formatList } from './format';
+import { formatHour } from './settings';
 
 const MAX_NAMED_PROPERTY_COUNT = 3;
 
@@ -55,7 +56,7 @@ export function listAdditions({ addedCounts, restoredHours }) {
     .filter(([name]) => addedCounts[name] > 0)
     .map(([name, title]) => ({ title, valueText: `+${addedCounts[name]}` }));
   if (!restoredHours) return additions;
-  const valueText = `${restoredHours.dayStartHour}:00–${restoredHours.nightStartHour}:00`;
+  const valueText = `${formatHour(restoredHours.dayStartHour)}–${formatHour(restoredHours.nightStartHour)}`;
   return [...additions, { title: 'Daytime hours', valueText }];
 }
 
