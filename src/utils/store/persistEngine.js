@@ -12,6 +12,20 @@ export function getUtf8ByteCount(text) {
 }
 
 /**
+ * Returns the text to store for `records`, or throws if they are invalid or too large. A change
+ * that shrinks `storedText` passes at any size, so deleting always works.
+ */
+export function encodeRecords(records, { storedRecords, storedText }) {
+  assertRecordsValid(records, storedRecords);
+  const text = serializeRecords(records);
+  const byteCount = getUtf8ByteCount(text);
+  if (byteCount > MAX_STORED_BYTE_COUNT && byteCount > getUtf8ByteCount(storedText)) {
+    throw new StorageError('storageFull', `${byteCount} bytes exceed ${MAX_STORED_BYTE_COUNT}`);
+  }
+  return text;
+}
+
+/**
  * The redux-persist engine. By default redux-persist overwrites stored data after a failed read
  * and hides a failed write, so this engine refuses to write until `load` has succeeded and
  * reports the outcome of each write.
@@ -30,20 +44,10 @@ export function createPersistEngine(storage) {
     return storedRecords;
   }
 
-  // A write that shrinks the data passes at any size, so deleting always works.
-  function assertWithinLimit(text) {
-    const byteCount = getUtf8ByteCount(text);
-    if (byteCount > MAX_STORED_BYTE_COUNT && byteCount > getUtf8ByteCount(storedText)) {
-      throw new StorageError('storageFull', `${byteCount} bytes exceed ${MAX_STORED_BYTE_COUNT}`);
-    }
-  }
-
   async function writeRecords(records) {
     if (storedRecords === null) throw new StorageError('writeFailed', 'No load has succeeded');
     if (records === storedRecords) return;
-    assertRecordsValid(records, storedRecords);
-    const text = serializeRecords(records);
-    assertWithinLimit(text);
+    const text = encodeRecords(records, { storedRecords, storedText });
     await storage.setItem(STORAGE_KEY, text).catch((error) => {
       throw new StorageError('writeFailed', `storage.setItem failed: ${error.message}`);
     });

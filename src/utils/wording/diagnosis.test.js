@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { addSampleDiagnosis } from '../../../dev/sampleRecords';
 import { CONCRETE_ROOM, STREET_SIDE_ROOM, THIN_WALL_ROOM } from '../../../dev/scenarios/rooms';
 import { buildDiagnosisViews } from '../store/diagnosisViews';
@@ -114,6 +116,23 @@ describe('comparison', () => {
     const recalibrated = createDiagnosis(CONCRETE_ROOM, 'Again', { calibrationOffsetDb: 6 });
     const { rows } = buildComparison([concrete, recalibrated], { calibrationOffsetDb: 6 });
     expect(rows.map(({ cells }) => cells[1])).toEqual(rows.map(({ cells }) => cells[0]));
+  });
+
+  test('no calibration changes the verdict or a best value', () => {
+    const levelArbitrary = fc.integer({ min: 250, max: 600 }).map((tenthsDb) => tenthsDb / 10);
+    const offsetArbitrary = fc.integer({ min: -200, max: 200 }).map((tenthsDb) => tenthsDb / 10);
+    const getOutcome = (levelDb, calibrationOffsetDb) => {
+      const other = createDiagnosis(withLevel(CONCRETE_ROOM, 'neighbour', levelDb), 'Other', {
+        calibrationOffsetDb,
+      });
+      const { verdict, rows } = buildComparison([concrete, other], { calibrationOffsetDb });
+      return [verdict, rows.map(({ cells }) => cells.map(({ isBest }) => isBest))];
+    };
+    fc.assert(
+      fc.property(levelArbitrary, offsetArbitrary, (levelDb, offsetDb) => {
+        expect(getOutcome(levelDb, offsetDb)).toEqual(getOutcome(levelDb, 0));
+      }),
+    );
   });
 
   test('two diagnoses of one property are told apart by date', () => {
