@@ -24,7 +24,6 @@ export function useTrendTouch({ liveStore, width }) {
       setIsTouching(true);
     }
     return Gesture.Pan()
-      .withTestId('trend')
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT])
       .failOffsetY([-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT])

@@ -38,7 +38,7 @@ function readAloud(app, label) {
   return app.services.accessibility.announcements.at(-1);
 }
 
-/** Returns the `{ x, y }` points of the trend's line. */
+/** Returns the `{ x, y }` points of the trend's line: one per 100 ms from the first second on. */
 function getDrawnTrendPoints() {
   const paths = within(screen.getByLabelText(TREND_LABEL)).UNSAFE_getAllByType('RNSVGPath');
   const { d } = paths.find(({ props }) => props.strokeWidth === 2).props;
@@ -87,7 +87,7 @@ describe('meter', () => {
     await app.setAppState('active');
     await advanceClock(1000);
     expect(screen.getByLabelText('Stop')).toBeOnTheScreen();
-    expect(getDrawnTrendPoints()).toHaveLength(30);
+    expect(getDrawnTrendPoints()).toHaveLength(21);
   });
 
   test('Reset forgets the earlier levels and keeps running', async () => {
@@ -147,7 +147,7 @@ describe('meter', () => {
     await pressControl('Details');
     await advanceClock(1000);
     await app.pressBack();
-    expect(getDrawnTrendPoints()).toHaveLength(20);
+    expect(getDrawnTrendPoints()).toHaveLength(11);
   });
 
   test('neither announces nor changes a spoken label while it runs', async () => {

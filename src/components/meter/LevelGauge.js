@@ -11,7 +11,7 @@ import { GaugeDial } from './GaugeDial';
 import { SpokenOnDemand } from './SpokenOnDemand';
 
 const WIDTH_RANGE = { min: 260, max: 340 };
-const WINDOW_HEIGHT_FRACTION = 0.36;
+const WINDOW_HEIGHT_FRACTION = 0.34;
 const HEIGHT_TO_WIDTH_RATIO = 0.72;
 
 function useGaugeWidth() {
@@ -48,7 +48,7 @@ export function LevelGauge({ meter }) {
           <AppText
             variant="display"
             color={reading ? 'text' : 'textMuted'}
-            style={{ fontSize, lineHeight: width * 0.26 }}
+            style={{ fontSize, lineHeight: width * 0.25, letterSpacing: fontSize * -0.03 }}
           >
             {headline.valueText}
           </AppText>

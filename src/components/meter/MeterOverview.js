@@ -3,8 +3,9 @@ import Sun from 'lucide-react-native/icons/sun';
 import { useSelector } from 'react-redux';
 
 import { selectSettings } from '../../utils/store/selectors';
-import { PERIOD_LABELS } from '../../utils/wording/meter';
+import { describeLimits, PERIOD_LABELS } from '../../utils/wording/meter';
 import { formatCalibration } from '../../utils/wording/settings';
+import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { CaptureNotice } from '../common/CaptureNotice';
 import { TabScreen } from '../common/TabScreen';
@@ -34,6 +35,9 @@ export function MeterOverview({ meter, onOpenDetails }) {
       <RunStatistics meter={meter} />
       <SourceCard meter={meter} />
       <TrendCard meter={meter} onOpenDetails={onOpenDetails} />
+      <AppText variant="caption" color="textMuted">
+        {describeLimits(meter.period)}
+      </AppText>
     </TabScreen>
   );
 }

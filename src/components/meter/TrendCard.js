@@ -13,10 +13,13 @@ export function TrendCard({ meter, onOpenDetails }) {
   const limitSeries = createLimitSeries(meter.period);
   return (
     <Card style={styles.card}>
-      <Row gap={0} isWrapping style={styles.header}>
-        <AppText variant="bodyStrong" role="heading">
-          Last minute
-        </AppText>
+      <Row gap={4} style={styles.header}>
+        <Row gap={8} isWrapping style={styles.legend}>
+          <AppText variant="caption" color="textMuted">
+            Outdoor limits
+          </AppText>
+          <ChartLegend series={limitSeries} />
+        </Row>
         <Button
           label="Details"
           icon={ChartColumn}
@@ -27,16 +30,13 @@ export function TrendCard({ meter, onOpenDetails }) {
         />
       </Row>
       <TrendChart meter={meter} limitSeries={limitSeries} />
-      <ChartLegend series={limitSeries} />
-      <AppText variant="caption" color="textMuted">
-        These limits are for outdoors. In a room, much less can disturb you.
-      </AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 2, gap: 6 },
-  header: { justifyContent: 'space-between', marginBottom: -8 },
+  card: { paddingTop: 0, paddingBottom: 8, gap: 0 },
+  header: { marginBottom: -4 },
+  legend: { flex: 1, rowGap: 0, paddingVertical: 8 },
   detailsButton: { paddingHorizontal: 0 },
 });

@@ -30,7 +30,7 @@ export function TrendChart({ meter, limitSeries }) {
         <View collapsable={false} onLayout={onLayout}>
           <LineChart
             summary={CHART_NAME}
-            height={116}
+            height={112}
             xAxis={xAxis}
             yAxis={yAxis}
             series={[...limitSeries, { color: 'accent', strokeWidth: 2, points }]}

@@ -33,12 +33,12 @@ export function ReadyStep({ calibration: { capture, faultCode } }) {
           {...CALIBRATION_FAULT_TEXTS[faultCode]}
         />
       )}
-      <CalibrationStatus />
       <PageHeading
         title="Match your own meter"
-        message={`Play a steady sound, such as white noise or a fan. Set your sound level meter to dB(A) and Slow, and hold it beside the phone’s microphone for ${CALIBRATION_DURATION_SEC} seconds.`}
+        message={`Set your sound level meter to dB(A) and Slow, and hold it beside the phone’s microphone. Both listen for ${CALIBRATION_DURATION_SEC} seconds to a steady sound, such as white noise or a fan.`}
       />
       <CalibrationDrawing />
+      <CalibrationStatus />
       <Notice
         icon={Scale}
         title="No meter? You can skip this"

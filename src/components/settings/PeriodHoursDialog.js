@@ -22,7 +22,7 @@ import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Row';
 
 const EQUAL_HOURS_MESSAGE = 'Day and night cannot start at the same hour.';
-const PERIOD_COLOR_NAMES = { day: 'warning', night: 'accent' };
+const PERIOD_COLOR_NAMES = { day: 'accent', night: 'textMuted' };
 const AXIS_HOURS = [0, 12, 24];
 
 function DayStrip({ hours }) {
@@ -90,7 +90,8 @@ export function PeriodHoursDialog({ onClose }) {
       message={`The meter counts up to ${NOISE_LIMITS.day.quietMaxDb} dB as quiet by day, and up to ${NOISE_LIMITS.night.quietMaxDb} dB at night.`}
       onDismiss={onClose}
     >
-      <DayStrip hours={hours} />
+      {/* The sheet grows upwards, so a notice here never moves the steppers under a thumb. */}
+      {areHoursEqual ? <ErrorNotice message={EQUAL_HOURS_MESSAGE} /> : <DayStrip hours={hours} />}
       <HourStepper
         label="Day starts"
         icon={Sun}
@@ -106,7 +107,7 @@ export function PeriodHoursDialog({ onClose }) {
         onChange={setNightStartHour}
       />
       <View style={styles.actions}>
-        <ErrorNotice message={areHoursEqual ? EQUAL_HOURS_MESSAGE : errorMessage} />
+        <ErrorNotice message={errorMessage} />
         <ButtonRow>
           <Button label="Cancel" variant="secondary" onPress={onClose} />
           <Button label="Save" isDisabled={areHoursEqual} isBusy={isSaving} onPress={saveHours} />

@@ -63,7 +63,7 @@ export function SettingsScreen() {
         <ListRow
           icon={Info}
           title="About"
-          message="Privacy, and how results are worked out"
+          message="Privacy and how results work"
           onPress={() => pushRoute('/settings/about')}
         />
       </ListCard>

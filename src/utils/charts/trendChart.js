@@ -16,15 +16,20 @@ const TIME_AXIS = {
   ],
 };
 
+// A sample from the first second averages less than 1 s, and could lie outside the run's Min and Max.
+function getSettledSamples(trend) {
+  return trend.filter(({ t }) => t >= 1);
+}
+
 /** Returns the LineChart series of the two limits of `period`. */
 export function createLimitSeries(period) {
   const { quietMaxDb, moderateMaxDb } = NOISE_LIMITS[period];
   return [
-    { name: 'Moderate', levelDb: quietMaxDb, color: 'warning', dashPattern: '1 5' },
-    { name: 'Loud', levelDb: moderateMaxDb, color: 'danger', dashPattern: '6 5' },
-  ].map(({ name, levelDb, ...style }) => ({
+    { levelDb: quietMaxDb, color: 'warning', dashPattern: '1 5' },
+    { levelDb: moderateMaxDb, color: 'danger', dashPattern: '6 5' },
+  ].map(({ levelDb, ...style }) => ({
     ...style,
-    label: `${name} over ${levelDb}`,
+    label: String(levelDb),
     strokeWidth: 1.25,
     points: [TIME_AXIS.min, TIME_AXIS.max].map((x) => ({ x, y: levelDb })),
   }));
@@ -36,8 +41,9 @@ export function createLimitSeries(period) {
  */
 export function createTrendChartData({ trend, period, calibrationOffsetDb, selectedTimeSec }) {
   const { quietMaxDb, moderateMaxDb } = NOISE_LIMITS[period];
-  const points = trend.map(({ t, dbA }) => ({
-    x: t - trend[trend.length - 1].t,
+  const samples = getSettledSamples(trend);
+  const points = samples.map(({ t, dbA }) => ({
+    x: t - samples[samples.length - 1].t,
     y: dbA + calibrationOffsetDb,
   }));
   return {
@@ -48,18 +54,19 @@ export function createTrendChartData({ trend, period, calibrationOffsetDb, selec
       ...points.map(({ y }) => y),
     ]),
     points,
-    selectedPoint: points[trend.findIndex(({ t }) => t === selectedTimeSec)],
+    selectedPoint: points[samples.findIndex(({ t }) => t === selectedTimeSec)],
   };
 }
 
 /** Returns the time of the `trend` sample nearest to `touchX` in a chart that is `width` wide. */
 export function findTouchedTimeSec({ trend, touchX, width }) {
-  if (trend.length === 0) return null;
+  const samples = getSettledSamples(trend);
+  if (samples.length === 0) return null;
   const axes = { xAxis: TIME_AXIS, yAxis: TIME_AXIS };
   const { plot } = layOutLineChart({ ...axes, width, height: 0, series: [] });
   const fraction = clampValue((plot.right - touchX) / (plot.right - plot.left), 0, 1);
-  const timeSec = trend[trend.length - 1].t - fraction * TREND_DURATION_SEC;
-  return trend.reduce((nearest, sample) =>
+  const timeSec = samples[samples.length - 1].t - fraction * TREND_DURATION_SEC;
+  return samples.reduce((nearest, sample) =>
     Math.abs(sample.t - timeSec) < Math.abs(nearest.t - timeSec) ? sample : nearest,
   ).t;
 }

@@ -1,5 +1,5 @@
 import { OCTAVE_CENTRES_HZ } from '../acoustics/bands';
-import { classifyNoiseLevel } from '../acoustics/noiseLimits';
+import { classifyNoiseLevel, NOISE_LIMITS } from '../acoustics/noiseLimits';
 import { formatNumber } from './format';
 
 const UNKNOWN_TEXT = '–';
@@ -37,6 +37,12 @@ const EVERYDAY_SOUNDS = [
 
 export function getNoiseClassTone(noiseClass) {
   return NOISE_CLASS_BADGES[noiseClass].tone;
+}
+
+export function describeLimits(period) {
+  const { quietMaxDb, moderateMaxDb } = NOISE_LIMITS[period];
+  const periodText = period === 'day' ? 'By day' : 'At night';
+  return `${periodText}, quiet is up to ${quietMaxDb} dB and loud is over ${moderateMaxDb} dB. These limits are for outdoors; in a room, much less can disturb you.`;
 }
 
 /** Formats a duration such as "0:07" or "1:02:03". */
@@ -79,7 +85,7 @@ export function getHeadline(reading, { period, isRunning }) {
   }
   return {
     valueText: formatLevel(headlineDb, isHeadlineOverloaded),
-    unitText: isRunning ? 'dB(A)' : `dB(A) average of ${formatDuration(elapsedSec)}`,
+    unitText: isRunning ? 'dB(A)' : `dB(A) average over ${formatDuration(elapsedSec)}`,
     badge: isHeadlineOverloaded
       ? overloadBadge
       : NOISE_CLASS_BADGES[classifyNoiseLevel(headlineDb, period)],
@@ -108,22 +114,22 @@ export function getDetailStatistics(reading) {
   return [
     {
       label: 'With bass',
-      message: 'The average in dB(C), which counts bass fully',
+      message: 'Average in dB(C), which counts bass',
       valueText: formatLevel(lceqDb, wasOverloaded),
     },
     {
       label: 'Loudest moment',
-      message: 'The Fast maximum, which catches short bangs',
+      message: 'Fast maximum, for short bangs',
       valueText: formatMaximum(lafMaxDb, wasOverloaded),
     },
     {
       label: 'Noisy spells',
-      message: 'L10: it was louder for a tenth of the time',
+      message: 'L10: exceeded 10% of the time',
       valueText: formatLevel(l10Db, wasOverloaded),
     },
     {
       label: 'Background',
-      message: 'L90: it was louder for nine tenths of the time',
+      message: 'L90: exceeded 90% of the time',
       valueText: formatLevel(l90Db, wasOverloaded),
     },
     { label: 'Time measured', valueText: formatDuration(elapsedSec) },

@@ -44,7 +44,7 @@ test('the microphone floor follows the raw level', () => {
 test('a stopped meter shows and rates its average', () => {
   expect(createHeadline({}, { isRunning: false })).toMatchObject({
     valueText: '50.0',
-    unitText: 'dB(A) average of 1:23',
+    unitText: 'dB(A) average over 1:23',
     badge: { label: 'Quiet' },
   });
 });
