@@ -34,11 +34,9 @@ export function rejectOverloadedReading(result) {
 /** Returns the reading to keep once the user has said where a disturbance came from. */
 export function resolveDisturbance(result, { wasInRoom }) {
   if (!wasInRoom) return { ...result, isDisturbed: false };
-  if (!result.undisturbed) return { errorCode: 'tooDisturbed' };
   const thresholdDb = getDisturbanceThresholdDb(result.secondLevelsDb);
-  return {
-    ...result.undisturbed,
-    isDisturbed: false,
-    secondLevelsDb: result.secondLevelsDb.filter((levelDb) => levelDb <= thresholdDb),
-  };
+  const secondLevelsDb = result.secondLevelsDb.filter((levelDb) => levelDb <= thresholdDb);
+  // A verification needs two 1 s levels to estimate how much the reading varies.
+  if (!result.undisturbed || secondLevelsDb.length < 2) return { errorCode: 'tooDisturbed' };
+  return { ...result.undisturbed, isDisturbed: false, secondLevelsDb };
 }

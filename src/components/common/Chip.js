@@ -5,23 +5,30 @@ import { Badge } from './Badge';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
 
-/** A selectable badge. `role` is "checkbox" for a switch and "radio" inside a ChipGroup. */
-export function Chip({ label, isSelected, role = 'checkbox', onPress }) {
+/** A badge that can be pressed. Other props, such as `role`, go to its Touchable. */
+export function ChipButton({ label, spokenLabel = label, icon, tone, onPress, ...touchableProps }) {
   return (
     <Touchable
-      label={label}
-      role={role}
-      aria-checked={isSelected}
+      label={spokenLabel}
       onPress={() => onPress()}
       style={styles.target}
+      {...touchableProps}
     >
-      <Badge
-        label={label}
-        icon={isSelected ? Check : undefined}
-        tone={isSelected ? 'accent' : 'neutral'}
-        style={styles.badge}
-      />
+      <Badge label={label} icon={icon} tone={tone} style={styles.badge} />
     </Touchable>
+  );
+}
+
+/** A selectable badge. `role` is "checkbox" for a switch and "radio" inside a ChipGroup. */
+export function Chip({ isSelected, role = 'checkbox', ...buttonProps }) {
+  return (
+    <ChipButton
+      role={role}
+      aria-checked={isSelected}
+      icon={isSelected ? Check : undefined}
+      tone={isSelected ? 'accent' : 'neutral'}
+      {...buttonProps}
+    />
   );
 }
 

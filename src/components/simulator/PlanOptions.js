@@ -1,14 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { formatYen } from '../../utils/wording/countermeasure';
-import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
-import { Chip, ChipGroup } from '../common/Chip';
+import { Chip, ChipButton, ChipGroup } from '../common/Chip';
 import { Dialog } from '../common/Dialog';
 import { Row } from '../common/Row';
-import { Touchable } from '../common/Touchable';
 
 const BUDGET_OPTIONS = [3000, 10000, 30000, 100000, 200000, 300000, 500000, 1000000].map(
   (budgetYen) => ({ value: budgetYen, label: formatYen(budgetYen) }),
@@ -25,13 +22,13 @@ export function PlanOptions({ options, onChange }) {
 
   return (
     <Row gap={8} isWrapping>
-      <Touchable
-        label={`Budget: ${budgetLabel}`}
+      <ChipButton
+        label={budgetLabel}
+        spokenLabel={`Budget: ${budgetLabel}`}
+        icon={ChevronDown}
+        tone="accent"
         onPress={() => setIsBudgetOpen(true)}
-        style={styles.budgetTarget}
-      >
-        <Badge label={budgetLabel} icon={ChevronDown} tone="accent" style={styles.budgetBadge} />
-      </Touchable>
+      />
       <Chip
         label="No drilling"
         isSelected={!options.isDrillingAllowed}
@@ -55,8 +52,3 @@ export function PlanOptions({ options, onChange }) {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  budgetTarget: { maxWidth: '100%', justifyContent: 'center' },
-  budgetBadge: { paddingHorizontal: 14, paddingVertical: 8, borderRadius: 18 },
-});

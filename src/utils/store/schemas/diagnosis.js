@@ -35,7 +35,7 @@ export const positionReadingSchema = v.strictObject({
   bands: bandsField,
   durationSec: numberField,
   // The 1 s levels, from which a verification estimates this reading's uncertainty.
-  secondLevelsDb: numberArrayField,
+  secondLevelsDb: v.pipe(numberArrayField, v.minLength(2)),
   calibrationOffsetDb: calibrationOffsetField,
 });
 
