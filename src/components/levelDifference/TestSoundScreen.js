@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRingSize } from '../../hooks/useRingSize';
 import { MAX_PLAYBACK_SEC, useTestSound } from '../../hooks/useTestSound';
+import { formatDuration } from '../../utils/wording/meter';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ValueRing } from '../common/CaptureRing';
@@ -33,10 +34,6 @@ const STOP_NOTICES = {
     message: 'End any call and try again, or send the file to another phone.',
   },
 };
-
-function formatCountdown(seconds) {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 export function TestSoundScreen() {
   const { isActive, isPaused, remainingSec, endReason, startSound, stopSound } = useTestSound();
@@ -70,7 +67,7 @@ export function TestSoundScreen() {
         <ValueRing
           label="Time until the sound stops"
           progress={isActive ? remainingSec / MAX_PLAYBACK_SEC : 0}
-          valueText={isActive ? formatCountdown(remainingSec) : String(MAX_PLAYBACK_SEC / 60)}
+          valueText={isActive ? formatDuration(remainingSec) : String(MAX_PLAYBACK_SEC / 60)}
           caption={isActive ? 'until it stops' : 'minutes'}
           size={ringSize}
         />
