@@ -3,6 +3,7 @@ import { getMedian } from '../statistics';
 import { getDisplayCurve } from './impulse/displayCurve';
 import { countBlocks } from './impulse/envelope';
 import { createImpulseAnalyzer } from './impulse/impulseAnalyzer';
+import { createAttackMeter } from './impulse/knockAttack';
 import { findKnocks } from './impulse/knockSeries';
 
 const DURATION_SEC = 8;
@@ -80,8 +81,7 @@ function combineKnocks(capture, knocks) {
   };
 }
 
-function evaluateCapture(capture) {
-  const knocks = findKnocks(capture);
+function evaluateKnocks(capture, knocks) {
   const result = combineKnocks(capture, knocks);
   const validCount = knocks.filter(({ errorCode }) => !errorCode).length;
   const isSettled = knocks.every(({ settledIndex }) => settledIndex <= capture.blockCount);
@@ -100,12 +100,13 @@ function evaluateCapture(capture) {
  * early once three valid knocks have decayed. `knockCount` counts every knock heard, valid or not.
  */
 export function createKnockAnalyzer({ sampleRateHz, fullScaleDb, leadInSec }) {
+  const measureAttack = createAttackMeter();
   return createImpulseAnalyzer({
     sampleRateHz,
     fullScaleDb,
     leadInSec,
     durationSec: DURATION_SEC,
     bands: BANDS,
-    evaluateCapture,
+    evaluateCapture: (capture) => evaluateKnocks(capture, findKnocks(capture, measureAttack)),
   });
 }

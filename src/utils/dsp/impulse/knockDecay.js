@@ -12,11 +12,11 @@ const MAX_DECAY_BLOCKS = countBlocks(1000);
 // A decay that the next knock interrupts is extrapolated only if its line has fallen this far.
 const MIN_INTERRUPTED_DECAY_DB = 10;
 
-// The attack and the 10 ms window round off a short decay most, so its limit is
-// baseDb + scaleDbMs / decayMs. About 3% of simulated knocks that no gate touched exceed it.
+// The attack and the 10 ms window round off a short decay most, so the limit of its acceleration
+// is baseDb + scaleDbMs / decayMs. About 3% of simulated series that no gate touched exceed it.
 // A decay too long to be heavy gets the more lenient longDb.
-const BULGE_LIMIT = { baseDb: 1, scaleDbMs: 50, longDb: 3 };
-const CLIFF_LIMIT = { baseDb: 4.5, scaleDbMs: 120, longDb: 12 };
+const ACCELERATION_LIMIT = { baseDb: 5.2, scaleDbMs: 220, longDb: 12 };
+const BULGE_WEIGHT = 2;
 const EXPLAINED_RATE_RATIO = 1.5;
 const FIRST_CLIFF_INDEX = countBlocks(6);
 
@@ -83,7 +83,7 @@ function getCliffDb({ levelsDb, crossingIndex }) {
  */
 export function isTailCut(trace, decayMs) {
   if (trace.crossingIndex === trace.levelsDb.length) return false;
-  const getLimitDb = ({ longDb, baseDb, scaleDbMs }) =>
-    decayMs < HEAVY_MAX_DECAY_MS ? baseDb + scaleDbMs / decayMs : longDb;
-  return getBulgeDb(trace) > getLimitDb(BULGE_LIMIT) || getCliffDb(trace) > getLimitDb(CLIFF_LIMIT);
+  const { baseDb, scaleDbMs, longDb } = ACCELERATION_LIMIT;
+  const limitDb = decayMs < HEAVY_MAX_DECAY_MS ? baseDb + scaleDbMs / decayMs : longDb;
+  return BULGE_WEIGHT * getBulgeDb(trace) + getCliffDb(trace) > limitDb;
 }

@@ -26,7 +26,7 @@ function rejectMaskedKnocks(capture, knocks, backgroundPower) {
 }
 
 /** Returns the knocks after the lead-in, each as `measureKnock` gives it and with its `impulse`. */
-export function findKnocks(capture) {
+export function findKnocks(capture, measureAttack) {
   const { envelopes, blockCount, firstOnsetIndex } = capture;
   const bandPower = estimateBackgroundPower(envelopes.band, capture);
   const impulses = selectLoudImpulses(
@@ -40,7 +40,7 @@ export function findKnocks(capture) {
   const background = { bandPower, aWeightedPower, endIndex: impulses[0].startIndex };
   const knocks = impulses.map((impulse) => ({
     impulse,
-    ...measureKnock(capture, impulse, background),
+    ...measureKnock(capture, impulse, { attack: measureAttack(capture, impulse), background }),
   }));
   return rejectMaskedKnocks(capture, knocks, aWeightedPower);
 }
