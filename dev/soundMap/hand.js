@@ -32,7 +32,7 @@ function getMoveFraction(timeFraction) {
  */
 export function createHand({ position, random, driftMPerSec = 0 }) {
   const restState = { position, angles: ZERO_VECTOR, drift: ZERO_VECTOR };
-  let move = { startSec: -1, durationSec: 1, from: restState, to: restState };
+  let move = { startSec: -60, durationSec: 1, from: restState, to: restState };
 
   function getState(timeSec) {
     const { startSec, durationSec, from, to } = move;

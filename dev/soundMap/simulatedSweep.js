@@ -55,7 +55,8 @@ export function simulateSweep({ holds, field, random, sensorErrors }) {
   function advanceWhile(shouldAdvance) {
     while (shouldAdvance()) {
       timeSec += BUFFER_SEC;
-      sensor.readSamples(timeSec).forEach(tracker.addSample);
+      // Only the sweep follows the phone.
+      if (!draft.hasAllSpots) sensor.readSamples(timeSec).forEach(tracker.addSample);
       const samples = source.readSamples(BUFFER_SEC * FORMAT.sampleRateHz);
       analyzer?.addSamples(samples);
     }

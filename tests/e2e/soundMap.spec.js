@@ -13,7 +13,11 @@ const test = appTest.extend({
   },
 });
 
-test('a tracked sweep finds the leak, saves it and shows it after a restart', async ({ app, flow, page }) => {
+test('a tracked sweep finds the leak, saves it and shows it after a restart', async ({
+  app,
+  flow,
+  page,
+}) => {
   await app.openApp('demo');
   await flow.openMap();
   await app.checkScreen('map-surface');
@@ -32,7 +36,7 @@ test('a tracked sweep finds the leak, saves it and shows it after a restart', as
   await expect(page.getByText(CORNER_LEAK, { exact: true })).toBeVisible();
   await app.checkScreen('map-review-plan');
   await app.advanceClock(5000);
-  await app.pressControl('Step back and view on camera');
+  await app.pressControl('Camera view');
   await app.advanceClock(200);
   await app.checkScreen('map-review-camera');
   await app.pressControl('Save hotspots');
@@ -55,7 +59,11 @@ test('Close returns from the explanation of a denied camera', async ({ app, flow
   await expect(page.getByRole('button', { name: 'Open AR map' })).toBeVisible();
 });
 
-test('a sweep survives lost tracking, an interruption and a camera error', async ({ app, flow, page }) => {
+test('a sweep survives lost tracking, an interruption and a camera error', async ({
+  app,
+  flow,
+  page,
+}) => {
   await app.openApp('demo');
   await flow.openMap();
   await flow.startMap({ surface: 'Door' });
@@ -87,7 +95,7 @@ test('a phone without a gyroscope marks spots through the camera', async ({ app,
   await app.openApp('no-gyroscope');
   await flow.openMap();
   await app.checkScreen('map-surface-compass');
-  await flow.startMap({ mode: 'Aim and mark' });
+  await flow.startMap({ mode: 'Aim' });
   await app.advanceClock(500);
   await app.pressControl('This is the middle');
   for (let spotIndex = 0; spotIndex < 9; spotIndex++) {
@@ -108,8 +116,14 @@ test('a phone without a gyroscope marks spots through the camera', async ({ app,
 test('a phone without a compass marks spots by tapping', async ({ app, flow, page }) => {
   await app.openApp('no-compass');
   await flow.openMap();
-  await flow.startMap({ surface: 'Other', mode: 'Tap to mark' });
-  for (const [x, y] of [[60, 120], [180, 120], [300, 120], [90, 300], [270, 300]]) {
+  await flow.startMap({ surface: 'Other', mode: 'Tap' });
+  for (const [x, y] of [
+    [60, 120],
+    [180, 120],
+    [300, 120],
+    [90, 300],
+    [270, 300],
+  ]) {
     await page.getByTestId('plan-touch-area').click({ position: { x, y }, delay: 80 });
   }
   await expect(page.getByText('Other · 5 spots')).toBeVisible();

@@ -1,7 +1,6 @@
 // Steps through the sound map with a driver's `pressControl`, `advanceClock` and `hasControl`,
 // so that the Jest tests and the browser flows share one script.
 
-const MEASURE_LABEL = /^Measure( again)?$/;
 const LONGEST_USUAL_HOLD_MS = 8000;
 
 export function createSoundMapFlow({ pressControl, advanceClock, hasControl }) {
@@ -12,7 +11,7 @@ export function createSoundMapFlow({ pressControl, advanceClock, hasControl }) {
     await pressControl('Open AR map');
   }
 
-  async function startMap({ surface = 'Window', mode = 'Move and hold' } = {}) {
+  async function startMap({ surface = 'Window', mode = 'Sweep' } = {}) {
     await pressControl(surface);
     await pressControl(mode);
     await pressControl('Next');
@@ -28,15 +27,15 @@ export function createSoundMapFlow({ pressControl, advanceClock, hasControl }) {
 
   /** Measures every spot that the map asks for. */
   async function measureSpots() {
-    while (await hasControl(MEASURE_LABEL)) {
-      await pressControl(MEASURE_LABEL);
+    while (await hasControl('Measure')) {
+      await pressControl('Measure');
       await advanceClock(LONGEST_USUAL_HOLD_MS);
     }
   }
 
   /** Goes from the choice of surface to the review, by the quickest mode. */
   async function mapGrid(surface) {
-    await startMap({ surface, mode: 'Tap to mark' });
+    await startMap({ surface, mode: 'Tap' });
     await pressControl('Mark a grid of 9');
     await pressControl('Finish');
     await measureSpots();

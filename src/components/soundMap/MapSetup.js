@@ -1,3 +1,4 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +20,7 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ChipGroup } from '../common/Chip';
 import { PageHeading, SectionHeading } from '../common/Headings';
+import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { ListCard, ListRow } from '../common/ListRow';
 import { Row } from '../common/Row';
@@ -50,7 +52,7 @@ function SurfaceChoice({ options, capability, onChange, onNext }) {
     <Screen title="Sound map" closeLabel="Close" footer={<Button label="Next" onPress={onNext} />}>
       <PageHeading
         title="What will you map?"
-        message="Close it first, and pick a time when the noise is there."
+        message="Shut the windows and doors, and pick a time when the noise is there."
       />
       <Row role="radiogroup" aria-label="Surface" isWrapping>
         {SURFACES.map((surface) => (
@@ -92,13 +94,7 @@ function Introduction({ options, onChangeOptions, onStart }) {
       title="Sound map"
       closeLabel="Close"
       headerAction={
-        <Button
-          label="Change"
-          spokenLabel="Change surface"
-          variant="text"
-          isCompact
-          onPress={onChangeOptions}
-        />
+        <IconButton label="Change surface" icon={SlidersHorizontal} onPress={onChangeOptions} />
       }
       footer={<Button label="Start mapping" onPress={onStart} />}
     >

@@ -16,7 +16,7 @@ import { Row } from '../common/Row';
 import { TextPair } from '../common/TextPair';
 
 const MAX_SHEET_HEIGHT_RATIO = 0.58;
-const RING_SIZE = 56;
+const RING_SIZE = 52;
 
 /**
  * The sheet under the camera view: scrolling children, then the step's `actions`. `controls`
@@ -64,7 +64,7 @@ export function MapPrompt({ icon, tone, leading, title, detail }) {
   useAnnouncement(`${title}. ${detail}`);
   return (
     <Row style={styles.prompt}>
-      {leading ?? <IconTile icon={icon} tone={tone} size={48} />}
+      {leading ?? <IconTile icon={icon} tone={tone} size={RING_SIZE} />}
       <TextPair title={title} detail={detail} titleVariant="subheading" />
     </Row>
   );

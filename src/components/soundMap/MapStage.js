@@ -10,8 +10,8 @@ import { Row } from '../common/Row';
 import { AnchoredView, getMarkers, MarkerLayer } from './SpotMarker';
 import { SurfacePlan } from './SurfacePlan';
 
-// The preview is the size of the window, raised by this share so that its centre clears the sheet.
-const VIEWPORT_RAISE_RATIO = 0.13;
+// The preview is the size of the window, raised this far so that its centre clears the sheet.
+const VIEWPORT_RAISE = 135;
 const CAMERA_MARKER_SIZE = 26;
 // From this far out, the camera sees enough of the surface to place markers on it.
 const MIN_PULL_BACK_M = 0.5;
@@ -20,7 +20,7 @@ const UNKNOWN_STAGE_SIZE = { width: 0, height: 0 };
 /** Returns the frame that the camera preview and its markers share. */
 export function useCameraViewport() {
   const { width, height } = useWindowDimensions();
-  return { position: 'absolute', left: 0, top: -height * VIEWPORT_RAISE_RATIO, width, height };
+  return { position: 'absolute', left: 0, top: -VIEWPORT_RAISE, width, height };
 }
 
 /** Returns whether the phone is tracked, and well clear of every spot of `map`. */
@@ -124,8 +124,8 @@ const styles = StyleSheet.create({
   overlay: { pointerEvents: 'none' },
   stage: { flex: 1, justifyContent: 'flex-end', gap: 8, padding: SIZES.gap },
   buttons: { justifyContent: 'center' },
-  panel: { flex: 1 },
-  panelBackground: { borderRadius: SIZES.cardRadius, opacity: 0.78 },
+  panel: { flex: 1, borderRadius: SIZES.cardRadius, overflow: 'hidden' },
+  panelBackground: { opacity: 0.88 },
   reticle: {
     width: 52,
     height: 52,

@@ -60,7 +60,8 @@ function CompassMarking({ map, tracking: { tracker, poseStore }, controls }) {
         buttons={
           isCentred && (
             <Button
-              label="Re-centre on the middle"
+              label="Re-centre"
+              spokenLabel="Re-centre on the middle"
               icon={LocateFixed}
               variant="secondary"
               isCompact

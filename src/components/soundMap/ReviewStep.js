@@ -3,7 +3,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDiagnosis } from '../../hooks/useDiagnosis';
@@ -13,7 +13,9 @@ import { useToast } from '../../hooks/useToast';
 import { getDefaultView } from '../../utils/geometry/projection';
 import { saveSurfaceMap } from '../../utils/store/soundMapActions';
 import { describeFinding, SURFACE_NOUNS } from '../../utils/wording/soundMap';
+import { describeRecentring } from '../../utils/wording/soundMapSteps';
 import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ErrorNotice } from '../common/ErrorNotice';
@@ -37,13 +39,12 @@ function ReviewStage({ map, tracking: { tracker, poseStore } }) {
   }
 
   if (distanceM === null && !isPulledBack) {
-    const label = 'Step back and view on camera';
     return (
       <MapStage
         buttons={
           map.mode !== 'tap' && (
             <Button
-              label={label}
+              label="Camera view"
               icon={Scan}
               variant="secondary"
               isCompact
@@ -89,7 +90,11 @@ function ReviewStage({ map, tracking: { tracker, poseStore } }) {
   return (
     <>
       <CameraOverlay map={map} poseStore={poseStore} hasReticle={distanceM !== null} />
-      <MapStage buttons={buttons} />
+      <MapStage buttons={buttons}>
+        <View style={styles.hint}>
+          <Badge label={describeRecentring(map)} />
+        </View>
+      </MapStage>
     </>
   );
 }
@@ -139,5 +144,6 @@ export function ReviewStep({ map, tracking, controls }) {
 }
 
 const styles = StyleSheet.create({
+  hint: { flex: 1, alignItems: 'center' },
   zoom: { flexDirection: 'row', gap: 0, padding: 0, borderRadius: 22 },
 });

@@ -17,7 +17,7 @@ export function SpotStep({ draft, step, map, controls }) {
   const capture = useCapture('soundMap:spot');
   const isExtended = useLiveState(capture.liveStore, (liveState) => liveState?.isExtended);
   const zone = getZone(map.spots[step.spotIndex].position, getSurfaceOutline(map));
-  const { actionLabel, ...prompt } = getSpotPrompt(step, map, zone);
+  const prompt = getSpotPrompt(step, map, zone);
   const isRunning = capture.status === 'running';
 
   function measureSpot() {
@@ -40,7 +40,7 @@ export function SpotStep({ draft, step, map, controls }) {
         />
       )}
       <Button
-        label={capture.status === 'interrupted' ? 'Retry' : actionLabel}
+        label={capture.status === 'interrupted' ? 'Retry' : 'Measure'}
         onPress={measureSpot}
       />
     </ButtonRow>

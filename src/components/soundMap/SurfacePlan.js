@@ -74,7 +74,7 @@ export function SurfacePlan({ map, width, height, targetIndex, phonePosition }) 
 }
 
 const styles = StyleSheet.create({
-  plan: { pointerEvents: 'none', overflow: 'hidden' },
+  plan: { pointerEvents: 'none' },
   shape: { position: 'absolute', borderRadius: LINE_WIDTH },
   frame: { borderWidth: LINE_WIDTH },
   phone: {

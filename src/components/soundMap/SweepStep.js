@@ -1,4 +1,6 @@
+import Check from 'lucide-react-native/icons/check';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import Move from 'lucide-react-native/icons/move';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useDispatch } from 'react-redux';
 
@@ -9,14 +11,19 @@ import { finishSpots } from '../../utils/soundMap/mapDraft';
 import { getSweepPrompt, getSweepStartPrompt } from '../../utils/wording/soundMapSteps';
 import { Button, ButtonRow } from '../common/Button';
 import { CaptureNotice } from '../common/CaptureNotice';
+import { MapLegend } from './MapFinding';
 import { HoldRing, MapPrompt, MapSheet } from './MapSheet';
 import { CameraOverlay, MapStage, PlanPanel, useIsPulledBack } from './MapStage';
+
+// The statuses without a hold, and so without a level to show.
+const STATUS_ICONS = { moving: Move, measured: Check, notUpright: Smartphone, pulledBack: Move };
 
 function RunningPrompt({ map, liveStore }) {
   const status = useLiveState(liveStore, (liveState) =>
     liveState?.isExtended ? 'extended' : liveState?.status,
   );
   const prompt = getSweepPrompt(status, map) ?? getSweepPrompt('settling', map);
+  if (status in STATUS_ICONS) return <MapPrompt icon={STATUS_ICONS[status]} {...prompt} />;
   const ring = <HoldRing liveStore={liveStore} calibrationOffsetDb={map.calibrationOffsetDb} />;
   return <MapPrompt leading={ring} {...prompt} />;
 }
@@ -61,10 +68,11 @@ export function SweepStep({ map, tracking, controls }) {
             {...getSweepStartPrompt(map, isLost)}
           />
         )}
+        {isRunning && spots.length > 0 && <MapLegend map={map} />}
         {!isRunning && spots.length > 1 && (
           <ButtonRow>
             <Button
-              label="I’m at the last spot"
+              label="At the last spot"
               variant="secondary"
               isCompact
               onPress={() => startSweep(spots.at(-1).position)}

@@ -12,7 +12,7 @@ const MAX_HOTSPOT_COUNT = 3;
 const HOTSPOT_MIN_EXCESS_DB = 3;
 const MAX_HOLD_DISAGREEMENT_DB = 3;
 // A hold may end this far over the background, in the tail of a passing sound.
-const BACKGROUND_TOLERANCE_DB = 1.5;
+const BACKGROUND_TOLERANCE_DB = 1;
 // Loud spots this close are neighbours in a sweep, and hear the same leak.
 const SAME_LEAK_DISTANCE_M = 0.45;
 // The margin over the room's centre that also makes a weak point.

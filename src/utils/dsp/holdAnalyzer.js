@@ -4,8 +4,6 @@ import { getMedian } from '../statistics';
 import { createLevelStream } from './levelStream';
 
 const WINDOW_SEC = 2;
-// Longer than a car takes to pass.
-const MAX_HOLD_SEC = 15;
 // The 2 s median of a steady noise varies by a few tenths of a decibel.
 const STEADY_RANGE_DB = 1.5;
 
@@ -14,8 +12,9 @@ const STEADY_RANGE_DB = 1.5;
  *
  * The hold is complete as soon as 2 s are no louder than `loudLevelDb`. A louder hold is extended
  * until it has been steady for `steadySec`, because a leak stays and a passing sound does not.
+ * It ends at `maxSec` in any case.
  */
-export function createHoldAnalyzer({ sampleRateHz, fullScaleDb, loudLevelDb, steadySec }) {
+export function createHoldAnalyzer({ sampleRateHz, fullScaleDb, loudLevelDb, steadySec, maxSec }) {
   const stream = createLevelStream({ sampleRateHz, fullScaleDb, onBlock() {}, onSpan: addSpan });
   const getSpanCount = (timeSec) => Math.round((timeSec * sampleRateHz) / stream.frameLength);
   const windowLength = getSpanCount(WINDOW_SEC);
@@ -47,7 +46,7 @@ export function createHoldAnalyzer({ sampleRateHz, fullScaleDb, loudLevelDb, ste
     const levelDb = sumLevelsDb(bands);
     windowLevelsDb.push(levelDb);
     if (!quietestWindow || levelDb < quietestWindow.levelDb) quietestWindow = { bands, levelDb };
-    isComplete = levelDb <= loudLevelDb || isSteady() || spanCount >= getSpanCount(MAX_HOLD_SEC);
+    isComplete = levelDb <= loudLevelDb || isSteady() || spanCount >= getSpanCount(maxSec);
   }
 
   /** `progress` runs over the first 2 s, and again over the expected length of an extension. */

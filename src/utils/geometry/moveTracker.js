@@ -48,7 +48,7 @@ function integrateSamples(samples) {
 }
 
 function getSmoothedAcceleration(samples) {
-  const startSec = samples.at(-1).timeSec - SMOOTHING_SEC;
+  const startSec = samples[samples.length - 1].timeSec - SMOOTHING_SEC;
   const lastSamples = samples.filter(({ timeSec }) => timeSec > startSec);
   const sum = lastSamples.reduce(
     (total, { acceleration }) => addVectors(total, acceleration),
@@ -75,6 +75,7 @@ function isCoasting({ velocity, peakSpeed, durationSec }) {
  */
 export function createMoveTracker() {
   let recentSamples = [];
+  let lastTimeSec = -Infinity;
   let bias = ZERO_VECTOR;
   let quietSec = 0;
   let restPosition = ZERO_VECTOR;
@@ -102,10 +103,19 @@ export function createMoveTracker() {
     }
   }
 
+  function updateBias(rotation, stepSec) {
+    // The oldest sample is before the pre-roll of any move that has yet to be detected.
+    const error = rotateVector(invertRotation(rotation), recentSamples[0].acceleration);
+    // The limit keeps a walk, during which tracking is lost, from dragging the bias along.
+    const weight = Math.min(MOVE_THRESHOLD_M_PER_SEC2 / getLength(error), 1);
+    bias = addVectors(bias, error, (weight * stepSec) / BIAS_AVERAGING_SEC);
+  }
+
   function addSample({ timeSec, rotation, acceleration }) {
-    const stepSec = timeSec - (recentSamples.at(-1)?.timeSec ?? -Infinity);
+    const stepSec = timeSec - lastTimeSec;
     // Android repeats its latest reading when a display frame has no new one.
     if (stepSec <= 0) return;
+    lastTimeSec = timeSec;
     recentSamples = recentSamples.filter((sample) => timeSec - sample.timeSec <= PRE_ROLL_SEC);
     const worldAcceleration = rotateVector(rotation, subtractVectors(acceleration, bias));
     recentSamples.push({ timeSec, acceleration: worldAcceleration });
@@ -118,11 +128,7 @@ export function createMoveTracker() {
     const isQuiet = getLength(getSmoothedAcceleration(recentSamples)) < MOVE_THRESHOLD_M_PER_SEC2;
     quietSec = isQuiet ? quietSec + stepSec : 0;
     if (!isLost) trackMove();
-    if (!motion) {
-      // The oldest sample is before the pre-roll of any move that has yet to be detected.
-      const biasError = rotateVector(invertRotation(rotation), recentSamples[0].acceleration);
-      bias = addVectors(bias, biasError, stepSec / BIAS_AVERAGING_SEC);
-    }
+    if (!motion) updateBias(rotation, stepSec);
   }
 
   /** Makes the current position the origin. The phone must be stationary. */

@@ -6,15 +6,21 @@ import { getCrossProduct, getLength, scaleVector } from './vectors';
 
 // The sine of the smallest angle between gravity and the magnetic field that gives a heading.
 const MIN_FIELD_ANGLE_SINE = 0.05;
+const TRANSPOSED_INDICES = [0, 3, 6, 1, 4, 7, 2, 5, 8];
 
 /** Returns Rz(alpha)·Rx(beta)·Ry(gamma) for angles in radians. */
 export function getRotationFromAngles({ alpha, beta, gamma }) {
-  const [cosA, cosB, cosG] = [Math.cos(alpha), Math.cos(beta), Math.cos(gamma)];
-  const [sinA, sinB, sinG] = [Math.sin(alpha), Math.sin(beta), Math.sin(gamma)];
+  const cosA = Math.cos(alpha);
+  const cosB = Math.cos(beta);
+  const cosG = Math.cos(gamma);
+  const sinA = Math.sin(alpha);
+  const sinB = Math.sin(beta);
+  const sinG = Math.sin(gamma);
+  // prettier-ignore
   return [
-    ...[cosA * cosG - sinA * sinB * sinG, -sinA * cosB, cosA * sinG + sinA * sinB * cosG],
-    ...[sinA * cosG + cosA * sinB * sinG, cosA * cosB, sinA * sinG - cosA * sinB * cosG],
-    ...[-cosB * sinG, sinB, cosB * cosG],
+    cosA * cosG - sinA * sinB * sinG, -sinA * cosB, cosA * sinG + sinA * sinB * cosG,
+    sinA * cosG + cosA * sinB * sinG, cosA * cosB, sinA * sinG - cosA * sinB * cosG,
+    -cosB * sinG, sinB, cosB * cosG,
   ];
 }
 
@@ -40,13 +46,22 @@ export function rotateVector(rotation, [x, y, z]) {
 }
 
 export function invertRotation(rotation) {
-  return [0, 3, 6, 1, 4, 7, 2, 5, 8].map((index) => rotation[index]);
+  return TRANSPOSED_INDICES.map((index) => rotation[index]);
 }
 
 /** Returns the rotation that applies `inner`, then `outer`. */
 export function multiplyRotations(outer, inner) {
-  const transposedInner = invertRotation(inner);
-  return [0, 3, 6].flatMap((index) => rotateVector(transposedInner, outer.slice(index, index + 3)));
+  const product = [];
+  for (let rowStart = 0; rowStart < 9; rowStart += 3) {
+    for (let column = 0; column < 3; column++) {
+      product.push(
+        outer[rowStart] * inner[column] +
+          outer[rowStart + 1] * inner[column + 3] +
+          outer[rowStart + 2] * inner[column + 6],
+      );
+    }
+  }
+  return product;
 }
 
 /**

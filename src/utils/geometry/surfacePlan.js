@@ -6,9 +6,6 @@ const MIN_PLAN_SPAN_M = 0.9;
 // The details drawn inside an outline, as [x1, y1, x2, y2] in fractions of its size from top left.
 const DETAIL_LINES = {
   window: [[0.5, 0, 0.5, 1]],
-  door: [[0.74, 0.53, 0.88, 0.53]],
-  wall: [],
-  other: [],
 };
 
 /**
@@ -18,7 +15,7 @@ const DETAIL_LINES = {
  * - `lines`: `[{ x1, y1, x2, y2 }]`, such as where the panes of a window meet;
  * - `pointsPerM`, and the converters `getPoint(position)` and `getPosition({ x, y })`.
  */
-export function getPlanLayout(map, { width, height, padding = 24, extraPositions = [] }) {
+export function getPlanLayout(map, { width, height, padding = 26, extraPositions = [] }) {
   const outline = getSurfaceOutline(map);
   const positions = [...map.spots.map(({ position }) => position), ...extraPositions];
   const view =
@@ -48,7 +45,7 @@ export function getPlanLayout(map, { width, height, padding = 24, extraPositions
     width: outline.widthM * pointsPerM,
     height: outline.heightM * pointsPerM,
   };
-  const lines = (frame ? DETAIL_LINES[map.surface] : []).map(([x1, y1, x2, y2]) => ({
+  const lines = ((frame && DETAIL_LINES[map.surface]) ?? []).map(([x1, y1, x2, y2]) => ({
     x1: frame.x + x1 * frame.width,
     y1: frame.y + y1 * frame.height,
     x2: frame.x + x2 * frame.width,

@@ -25,7 +25,7 @@ export function getCrossProduct(a, b) {
 }
 
 export function getLength(vector) {
-  return Math.hypot(vector[0], vector[1], vector[2]);
+  return Math.sqrt(vector[0] ** 2 + vector[1] ** 2 + vector[2] ** 2);
 }
 
 /** Returns the distance between two points along the surface, which is the x-y plane. */

@@ -18,6 +18,9 @@ export function getLevelScale({ spots }) {
 /** Returns `{ fill, ink, intensity (0 to 1) }` of `levelDb` on a `scale`. */
 export function getLevelStyle(levelDb, { minDb, maxDb }) {
   const intensity = clampValue((levelDb - minDb) / (maxDb - minDb), 0, 1);
-  const colorIndex = Math.round(intensity * (MAP_SCALE_COLORS.length - 1));
+  const colorIndex = Math.min(
+    Math.floor(intensity * MAP_SCALE_COLORS.length),
+    MAP_SCALE_COLORS.length - 1,
+  );
   return { fill: MAP_SCALE_COLORS[colorIndex], ink: MAP_INK_COLORS[colorIndex], intensity };
 }

@@ -2,9 +2,16 @@ import { getLoudLevelDb } from '../acoustics/hotspots';
 import { LEAD_IN_SEC } from '../dsp/constants';
 import { createHoldAnalyzer } from '../dsp/holdAnalyzer';
 
-// How long a loud hold must stay steady, by step. A confirmation outlasts the peak of a passing
-// car. The comparison spot was quiet before, so it waits longest for the background to return.
-const STEADY_SEC_BY_STEP = { sweep: 4, measure: 4, confirm: 6, compare: 15 };
+// How long a loud hold must stay steady, and may last. A confirmation outlasts the peak of a
+// passing car, and ends before the hand strays. The comparison spot was quiet before, so it waits
+// longest for the background to return.
+const FIRST_HOLD_LIMITS = { steadySec: 4, maxSec: 12 };
+const HOLD_LIMITS_BY_STEP = {
+  sweep: FIRST_HOLD_LIMITS,
+  measure: FIRST_HOLD_LIMITS,
+  confirm: { steadySec: 6, maxSec: 10 },
+  compare: { steadySec: 12, maxSec: 25 },
+};
 
 /** Returns the analyzer of the next hold of the step `stepName`, given the `spots` so far. */
 export function createNextHold({ sampleRateHz, fullScaleDb, spots, stepName }) {
@@ -12,7 +19,7 @@ export function createNextHold({ sampleRateHz, fullScaleDb, spots, stepName }) {
     sampleRateHz,
     fullScaleDb,
     loudLevelDb: getLoudLevelDb(spots),
-    steadySec: STEADY_SEC_BY_STEP[stepName],
+    ...HOLD_LIMITS_BY_STEP[stepName],
   });
 }
 

@@ -3,14 +3,14 @@ import { formatCount } from './format';
 import { describeZone, SURFACE_NOUNS } from './soundMap';
 
 export const MODE_LABELS = {
-  tracked: 'Move and hold',
-  compass: 'Aim and mark',
-  tap: 'Tap to mark',
+  tracked: 'Sweep',
+  compass: 'Aim',
+  tap: 'Tap',
 };
 
 export const MODE_DESCRIPTIONS = {
-  tracked: 'The phone follows your hand from spot to spot.',
-  compass: 'Mark spots through the camera, then measure each one.',
+  tracked: 'Move and hold: the phone follows your hand from spot to spot.',
+  compass: 'Stand back and mark spots through the camera, then measure each one.',
   tap: 'Mark spots on a drawing, then measure each one.',
 };
 
@@ -92,6 +92,10 @@ export function getSweepStartPrompt({ surface, spots }, isLost) {
   };
 }
 
+export function describeRecentring({ surface }) {
+  return `Step back and aim at the middle of the ${SURFACE_NOUNS[surface]}.`;
+}
+
 export function getMarkPrompt({ mode, surface, spots }, isCentred) {
   const progress = describeSpotProgress(spots.length);
   if (mode === 'tap') return { title: 'Tap where you will measure', detail: progress };
@@ -103,16 +107,15 @@ export function getMarkPrompt({ mode, surface, spots }, isCentred) {
   };
 }
 
-/** Returns the prompt and `actionLabel` of a step that measures the spot in `zone`. */
+/** Returns the prompt of a step that measures the spot in `zone`. */
 export function getSpotPrompt({ name, spotIndex }, { surface, spots }, zone) {
   const place = zone ? `, ${describeZone({ surface, zone })}` : '';
   return {
     title: {
       measure: `Spot ${spotIndex + 1} of ${spots.length}`,
-      confirm: 'Check this loud spot',
+      confirm: 'Measure this loud spot again',
       compare: 'Last, a quiet spot to compare',
     }[name],
     detail: `Hold the bottom edge of the phone 5 cm from the ringed spot${place}.`,
-    actionLabel: name === 'confirm' ? 'Measure again' : 'Measure',
   };
 }
