@@ -54,10 +54,12 @@ export function createScriptedUser({ clock, getState }) {
   const poseStore = createValueStore(hand.getPose(0));
   let lastGoal = { position: STANDING_POSITION, angles: ZERO_VECTOR };
   let pointIndex = 0;
+  let lastIdleSec = 0;
 
   function getSweepGoal(draft) {
     const points = getSweepPoints(draft.surface);
-    const isRunning = selectLockOwnerId(getState()) !== null;
+    // After the tap that starts a sweep, the hand waits for the tracker to anchor.
+    const isRunning = getTimeSec() - lastIdleSec > PAUSE_SEC;
     pointIndex = isRunning ? pointIndex + Math.sign(draft.spots.length - pointIndex) : 0;
     const point = points[pointIndex];
     return { position: point ? getHoldPosition(point) : getViewingPosition(draft) };
@@ -77,6 +79,7 @@ export function createScriptedUser({ clock, getState }) {
   function advanceUser() {
     const timeSec = getTimeSec();
     const draft = selectMapDraft(getState());
+    if (selectLockOwnerId(getState()) === null) lastIdleSec = timeSec;
     if (hand.isMoving(timeSec - 0.1)) poseStore.setValue(hand.getPose(timeSec));
     if (!draft || hand.isMoving(timeSec - PAUSE_SEC)) return;
 
