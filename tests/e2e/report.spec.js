@@ -112,7 +112,7 @@ function findOverflows() {
 }
 
 for (const [name, diagnoses, expectedPageCount] of CASES) {
-  test(`the ${name} report fits ${expectedPageCount} A4 pages uncut`, async ({
+  test(`the ${name} report prints uncut, with a page count of ${expectedPageCount}`, async ({
     page,
   }, testInfo) => {
     await page.setContent(buildReport(diagnoses, []));

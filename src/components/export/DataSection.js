@@ -51,7 +51,7 @@ export function DataSection() {
         <ActionRow
           icon={ArchiveRestore}
           title="Restore a backup"
-          message="Adds to what is here, and removes nothing"
+          message="Adds, and never removes"
           isBusy={restore.isReading}
           onPress={restore.pickFile}
         />

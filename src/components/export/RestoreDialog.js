@@ -1,4 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
+import { StyleSheet } from 'react-native';
 
 import { useSave } from '../../hooks/useSave';
 import { useToast } from '../../hooks/useToast';
@@ -11,14 +12,20 @@ import { Dialog } from '../common/Dialog';
 import { ErrorNotice } from '../common/ErrorNotice';
 import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
-import { TextPair } from '../common/TextPair';
 
 function AdditionList({ merge }) {
   return (
     <Card color="background">
       {listAdditions(merge).map(({ title, valueText }) => (
-        <Row key={title} accessible role="group" aria-label={`${title}: ${valueText}`}>
-          <TextPair title={title} titleVariant="body" />
+        <Row
+          key={title}
+          isWrapping
+          style={styles.addition}
+          accessible
+          role="group"
+          aria-label={`${title}: ${valueText}`}
+        >
+          <AppText>{title}</AppText>
           <AppText variant="bodyStrong" color="accent">
             {valueText}
           </AppText>
@@ -61,3 +68,7 @@ export function RestoreDialog({ preview, onClose }) {
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  addition: { justifyContent: 'space-between', rowGap: 0 },
+});

@@ -1,9 +1,8 @@
 import { updateSettings } from '../store/changes';
-import { getUtf8ByteCount, MAX_STORED_BYTE_COUNT } from '../store/persistEngine';
+import { encodeRecords } from '../store/persistEngine';
 import { COLLECTION_NAMES, DIAGNOSIS_CHILD_COLLECTION_NAMES } from '../store/records';
 import { DEFAULT_SETTINGS } from '../store/schemas/settings';
 import { StorageError } from '../store/storageError';
-import { serializeRecords } from '../store/storedFormat';
 
 function isDeepEqual(first, second) {
   if (first === second) return true;
@@ -110,8 +109,6 @@ export function mergeBackup(records, backupRecords) {
 
 /** Throws a "storageFull" StorageError if the store would refuse `records`. */
 export function assertRecordsFit(records) {
-  const byteCount = getUtf8ByteCount(serializeRecords(records));
-  if (byteCount > MAX_STORED_BYTE_COUNT) {
-    throw new StorageError('storageFull', `${byteCount} bytes exceed ${MAX_STORED_BYTE_COUNT}`);
-  }
+  // Naming records as storedRecords skips a second check of their schemas.
+  encodeRecords(records, { storedRecords: records, storedText: '' });
 }

@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import Papa from 'papaparse';
 
 import { OCTAVE_CENTRES_HZ } from '../acoustics/bands';
@@ -20,32 +20,35 @@ const FORMULA_PATTERN = /^(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 // Excel would turn an address such as "3-12-5" into a date, and room "0301" into 301.
 const CONVERTIBLE_TEXT_PATTERN = /^(?![1-9]\d{0,8}$)\d[\d\s.,:/eE%-]*$/;
 
-const COLUMNS = [
-  ['Property', (row) => protectText(row.property.name)],
-  ['Room', (row) => protectText(row.property.roomLabel)],
-  ['Diagnosed', (row) => formatCellDate(row.diagnosedAt)],
-  ['Score', (row) => row.score],
-  ['Grade', (row) => row.grade],
-  ['Measurement', (row) => row.measurement],
-  ['Started', (row) => formatCellDate(row.startedAt ?? row.diagnosedAt)],
-  ['Where', (row) => row.location],
-  ['Detail', (row) => row.detail],
-  ['Level (dBA)', (row) => row.levelDb],
-  ...OCTAVE_CENTRES_HZ.map((hz, index) => [`${hz} Hz (dBA)`, (row) => row.bands?.[index]]),
-  ['Duration (s)', (row) => row.durationSec],
-  ['Calibration included (dB)', (row) => row.offsetDb],
-  ['Knock decay (ms)', (row) => row.decayMs],
-  ['Echo RT60 (s)', (row) => row.rt60Sec],
-  ...TONE_BAND_CENTRES_HZ.map((hz) => [`Blocked at ${hz} Hz (dB)`, (row) => row.differences?.[hz]]),
-  ['Notes', (row) => protectText(row.property.notes)],
+// The order of the cells in buildRows.
+const HEADER = [
+  ...[
+    'Property',
+    'Room',
+    'Diagnosed',
+    'Score',
+    'Grade',
+    'Measurement',
+    'Started',
+    'Where',
+    'Detail',
+  ],
+  'Level (dBA)',
+  ...OCTAVE_CENTRES_HZ.map((centreHz) => `${centreHz} Hz (dBA)`),
+  ...['Duration (s)', 'Calibration included (dB)', 'Knock decay (ms)', 'Echo RT60 (s)'],
+  ...TONE_BAND_CENTRES_HZ.map((centreHz) => `Blocked at ${centreHz} Hz (dB)`),
+  'Notes',
 ];
+
+const NO_BANDS = OCTAVE_CENTRES_HZ.map(() => null);
+const NO_DIFFERENCES = TONE_BAND_CENTRES_HZ.map(() => null);
 
 function protectText(text) {
   return CONVERTIBLE_TEXT_PATTERN.test(text) ? `'${text}` : text;
 }
 
 function formatCellDate(timestamp) {
-  return format(timestamp, 'yyyy-MM-dd HH:mm');
+  return lightFormat(timestamp, 'yyyy-MM-dd HH:mm');
 }
 
 function getLevelFields({ laeqDb, bands, durationSec }, offsetDb) {
@@ -102,13 +105,11 @@ function listLevelDifferenceRows({ levelDifferenceTests }) {
     startedAt: createdAt,
     location: TEST_SURFACE_LABELS[surface],
     detail: formatInsulationGrade(estimateInsulationGrade(bandDifferences)),
-    // A lower bound is text, so that a formula cannot take it for a measured value.
-    differences: Object.fromEntries(
-      bandDifferences.map(({ centreHz, differenceDb, isLowerBound }) => [
-        centreHz,
-        isLowerBound ? `at least ${differenceDb}` : differenceDb,
-      ]),
-    ),
+    differences: TONE_BAND_CENTRES_HZ.map((centreHz) => {
+      const band = bandDifferences.find((item) => item.centreHz === centreHz);
+      // A lower bound is text, so that a formula cannot take it for a measured value.
+      return band?.isLowerBound ? `at least ${band.differenceDb}` : band?.differenceDb;
+    }),
   }));
 }
 
@@ -126,24 +127,38 @@ function listVerificationRows({ verifications }) {
   );
 }
 
-function listRows(diagnosis) {
+function buildRows(diagnosis) {
   const { property, createdAt, score, grade } = diagnosis;
+  const [name, roomLabel, notes] = [property.name, property.roomLabel, property.notes].map(
+    protectText,
+  );
+  const diagnosisCells = [name, roomLabel, formatCellDate(createdAt), score, grade];
   return [
     ...listPositionRows(diagnosis),
     ...listImpulseRows(diagnosis),
     ...listHotspotRows(diagnosis),
     ...listLevelDifferenceRows(diagnosis),
     ...listVerificationRows(diagnosis),
-  ].map((row) => ({ property, diagnosedAt: createdAt, score, grade, ...row }));
+  ].map((row, index) =>
+    diagnosisCells.concat(
+      [
+        row.measurement,
+        row.startedAt && formatCellDate(row.startedAt),
+        row.location,
+        row.detail,
+        row.levelDb,
+      ],
+      row.bands ?? NO_BANDS,
+      [row.durationSec, row.offsetDb, row.decayMs, row.rt60Sec],
+      row.differences ?? NO_DIFFERENCES,
+      [index === 0 ? notes : null],
+    ),
+  );
 }
 
 /** Returns a CSV with one row for each measurement of `diagnoses`, with the screens' levels. */
 export function buildReadingsCsv(diagnoses) {
-  const header = COLUMNS.map(([title]) => title);
-  const rows = diagnoses
-    .flatMap(listRows)
-    .map((row) => COLUMNS.map(([, getValue]) => getValue(row)));
-  const csv = Papa.unparse([header, ...rows], {
+  const csv = Papa.unparse([HEADER, ...diagnoses.flatMap(buildRows)], {
     escapeFormulae: FORMULA_PATTERN,
     quotes: (value) => typeof value === 'string',
   });

@@ -1,5 +1,5 @@
 import { getCautions } from '../../wording/cautions';
-import { buildComparison } from '../../wording/comparison';
+import { buildComparison, COLUMN_STYLES } from '../../wording/comparison';
 import { getHeadline } from '../../wording/diagnosis';
 import { getEvidence } from '../../wording/evidence';
 import { formatDateTime, formatSignedDb } from '../../wording/format';
@@ -54,12 +54,12 @@ function renderRoom(diagnosis, name, lineStyle) {
   const notices = [getEvidence(diagnosis), ...getCautions(diagnosis)];
   const [best] = listUsefulCountermeasures(diagnosis);
   return markup`<div class="row room">
-    ${lineStyle && drawLineSample(lineStyle)}
+    ${drawLineSample(lineStyle)}
     <div class="fill">
       <b>${renderUserText(name, 3)}</b>
       <p>${getHeadline(diagnosis)}.</p>
       <p class="small muted">${notices.map(({ title, message }) => `${title} ${message} `)}</p>
-      ${best && markup`<p class="small"><b class="accent">${best.name}, predicted ${best.prediction}.</b> ${best.summary}. ${best.note} <span class="muted">${best.source}</span></p>`}
+      ${best && markup`<p class="small"><b class="accent">${best.name}, predicted ${best.prediction}.</b> ${best.summary}. <span class="muted">${best.source}</span></p>`}
     </div>
   </div>`;
 }
@@ -76,13 +76,8 @@ function renderSpectra(spectra) {
 export function buildComparisonReport(diagnoses, { calibrationOffsetDb, createdAtMs, fonts }) {
   const comparison = buildComparison(diagnoses, { calibrationOffsetDb });
   const { columns, verdict, spectra } = comparison;
-  const allSeries = spectra.flatMap(({ series }) => series);
   const rooms = columns.map(({ name }, index) =>
-    renderRoom(
-      diagnoses[index],
-      name,
-      allSeries.find(({ label }) => label === name),
-    ),
+    renderRoom(diagnoses[index], name, COLUMN_STYLES[index]),
   );
   const isDense = columns.some(({ name }) => name.length > MAX_ROOMY_NAME_LENGTH);
   const pages = [

@@ -1,6 +1,4 @@
-import { getCountermeasure, isSurfaceCountermeasure } from '../../acoustics/countermeasures';
-import { createPlan } from '../../acoustics/plan';
-import { simulateCountermeasures } from '../../acoustics/simulation';
+import { createPlan, listPlanCandidates } from '../../acoustics/plan';
 import { getExcessDb, POSITIONS } from '../../acoustics/weakPoint';
 import { getCautions } from '../../wording/cautions';
 import { describeListItem } from '../../wording/countermeasure';
@@ -88,18 +86,12 @@ export function renderReadings(diagnosis) {
   </div>`;
 }
 
-/** Returns the effective measures on a surface that lets noise in, largest predicted drop first. */
+/** Returns the texts of each measure that a plan could use, largest predicted drop first. */
 export function listUsefulCountermeasures(diagnosis) {
-  return simulateCountermeasures(diagnosis)
-    .map((item) => ({ item, countermeasure: getCountermeasure(item.countermeasureId) }))
-    .filter(
-      ({ item, countermeasure }) =>
-        item.effective && item.basis === 'ownPath' && isSurfaceCountermeasure(countermeasure),
-    )
-    .map(({ item, countermeasure }) => ({
-      name: countermeasure.name,
-      ...describeListItem(item, diagnosis.wallClass),
-    }));
+  return listPlanCandidates(diagnosis).map((item) => ({
+    name: item.countermeasure.name,
+    ...describeListItem(item, diagnosis.wallClass),
+  }));
 }
 
 function describeMissingCountermeasures(diagnosis) {
@@ -115,11 +107,10 @@ export function renderCountermeasures(diagnosis) {
   const cards = listUsefulCountermeasures(diagnosis)
     .slice(0, MAX_COUNTERMEASURE_COUNT)
     .map(
-      ({ name, prediction, summary, note, source }) => markup`<div class="card fill">
+      ({ name, prediction, summary, source }) => markup`<div class="card fill">
         <p class="figure accent">${prediction}</p>
         <b>${name}</b>
         <p class="small">${summary}</p>
-        <p class="small muted">${note}</p>
         <p class="print">${source}</p>
       </div>`,
     );
