@@ -22,20 +22,21 @@ const CONVERTIBLE_TEXT_PATTERN = /^(?![1-9]\d{0,8}$)\d[\d\s.,:/eE%-]*$/;
 
 // The order of the cells in buildRows.
 const HEADER = [
-  ...[
-    'Property',
-    'Room',
-    'Diagnosed',
-    'Score',
-    'Grade',
-    'Measurement',
-    'Started',
-    'Where',
-    'Detail',
-  ],
+  'Property',
+  'Room',
+  'Diagnosed',
+  'Score',
+  'Grade',
+  'Measurement',
+  'Started',
+  'Where',
+  'Detail',
   'Level (dBA)',
   ...OCTAVE_CENTRES_HZ.map((centreHz) => `${centreHz} Hz (dBA)`),
-  ...['Duration (s)', 'Calibration included (dB)', 'Knock decay (ms)', 'Echo RT60 (s)'],
+  'Duration (s)',
+  'Calibration included (dB)',
+  'Knock decay (ms)',
+  'Echo RT60 (s)',
   ...TONE_BAND_CENTRES_HZ.map((centreHz) => `Blocked at ${centreHz} Hz (dB)`),
   'Notes',
 ];
