@@ -1,4 +1,6 @@
 import { createMeterLevels } from './meterLevels';
+import { SOURCE_WINDOW_SEC } from './source/sourceFeatures';
+import { createSourceGuesser } from './source/sourceGuesser';
 
 // A-weighting hides bass: 60 dB at 63 Hz reads as 34 dB(A).
 const BASS_MIN_EXCESS_DB = 20;
@@ -12,9 +14,17 @@ const BASS_WINDOW_SEC = 3;
  */
 export function createMeterAnalyzer({ sampleRateHz, fullScaleDb, calibrationOffsetDb = 0 }) {
   let levels;
+  let guesser;
 
   function reset() {
-    levels = createMeterLevels({ sampleRateHz, fullScaleDb });
+    guesser = createSourceGuesser(sampleRateHz);
+    levels = createMeterLevels({
+      sampleRateHz,
+      fullScaleDb,
+      onBlock: guesser.addBlock,
+      onSpectrum: guesser.addSpectrum,
+      onSecond: (elapsedSec) => guesser.updateStableGuess(getGuessConditions(elapsedSec)),
+    });
   }
 
   function hasBassNotice() {
@@ -26,22 +36,30 @@ export function createMeterAnalyzer({ sampleRateHz, fullScaleDb, calibrationOffs
     );
   }
 
+  function getGuessConditions(elapsedSec) {
+    const levelDb = levels.getRecentLaeqDb(SOURCE_WINDOW_SEC) + calibrationOffsetDb;
+    return { elapsedSec, levelDb, hasBassNotice: hasBassNotice() };
+  }
+
   function getLiveState() {
     return {
       ...levels.getLevels(),
       progress: 0,
       isComplete: false,
       hasBassNotice: hasBassNotice(),
-      sourceGuess: null,
-      confidence: null,
+      ...guesser.getStableGuess(),
     };
   }
 
-  /** Returns the live state with the `bands` of the whole run, or `{ errorCode: 'tooShort' }`. */
+  /**
+   * Returns the live state with the `bands` of the whole run and the likeliest source of the last
+   * 5 s, or `{ errorCode: 'tooShort' }` for under 100 ms of input.
+   */
   function getResult() {
     const state = getLiveState();
     if (state.laeqDb === null) return { errorCode: 'tooShort' };
-    return { ...state, bands: levels.getBands() };
+    const guess = guesser.computeLikeliestGuess(getGuessConditions(state.elapsedSec));
+    return { ...state, ...guess, bands: levels.getBands() };
   }
 
   reset();

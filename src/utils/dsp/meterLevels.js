@@ -12,8 +12,11 @@ const OVERLOAD_HOLD_SEC = 2;
 const FAST_TIME_CONSTANT_SEC = 0.125;
 const FAST_SETTLING_SEC = 0.5;
 
-/** Keeps the sliding and whole-run levels of one meter run, in constant memory. */
-export function createMeterLevels({ sampleRateHz, fullScaleDb, onSpectrum }) {
+/**
+ * Keeps the sliding and whole-run levels of one meter run, in constant memory. It passes on the
+ * level stream's `onBlock` and `onSpectrum`, and calls `onSecond(elapsedSec)` every second.
+ */
+export function createMeterLevels({ sampleRateHz, fullScaleDb, onBlock, onSpectrum, onSecond }) {
   const stream = createLevelStream({
     sampleRateHz,
     fullScaleDb,
@@ -41,6 +44,7 @@ export function createMeterLevels({ sampleRateHz, fullScaleDb, onSpectrum }) {
   let lastClippedIndex = -Infinity;
 
   function addBlock(aEnergy, cEnergy, isClipped) {
+    onBlock(aEnergy);
     const sampleCount = stream.getSampleCount();
     if (isClipped) lastClippedIndex = sampleCount;
     fastEnergy = aEnergy + fastDecay * (fastEnergy - aEnergy);
@@ -73,6 +77,7 @@ export function createMeterLevels({ sampleRateHz, fullScaleDb, onSpectrum }) {
     if (timeSec >= FAST_SETTLING_SEC) {
       fastHistogram.addLevel(convertEnergyToDb(fastEnergy, blockLength));
     }
+    if (Number.isInteger(timeSec)) onSecond(timeSec);
   }
 
   function addSpan({ bandEnergies }) {

@@ -17,5 +17,15 @@ export function createRingBuffer(capacity) {
     return sum;
   }
 
-  return { addValue, sumLast };
+  /** Returns a copy of the kept values, oldest first. */
+  function getValues() {
+    if (totalCount <= capacity) return values.slice(0, totalCount);
+    const oldestIndex = totalCount % capacity;
+    const orderedValues = new Float64Array(capacity);
+    orderedValues.set(values.subarray(oldestIndex));
+    orderedValues.set(values.subarray(0, oldestIndex), capacity - oldestIndex);
+    return orderedValues;
+  }
+
+  return { addValue, sumLast, getValues };
 }
