@@ -4,6 +4,7 @@ import { createFakeClock } from '../../../dev/fakes/clock';
 import { createFakeStorage } from '../../../dev/fakes/storage';
 import { addSampleDiagnosis } from '../../../dev/sampleRecords';
 import { CONCRETE_ROOM } from '../../../dev/scenarios/rooms';
+import versionOneBackup from '../../../tests/support/backup-v1.json';
 import { updateSettings, upsertRecord } from './changes';
 import { createStore } from './createStore';
 import { deleteDiagnosis } from './diagnosisActions';
@@ -49,6 +50,12 @@ describe('loading', () => {
     const store = await openStore({ readDelayMs: 6000 });
     await store.clock.advanceTime(6000);
     expect(store.getRecords()).toEqual(ONE_FLAT);
+  });
+
+  test('data stored in format version 1 opens whole', async () => {
+    const { records } = versionOneBackup;
+    const store = await openStore({ storedText: JSON.stringify({ version: 1, records }) });
+    expect(store.getRecords()).toEqual(records);
   });
 
   test('a load writes nothing', async () => {

@@ -130,7 +130,7 @@ export function describeScoreRange(diagnosis) {
     diagnosis.wallClass === 'unmeasured' && 'the knock',
     diagnosis.reverbClass === 'unmeasured' && 'the clap',
   ].filter(Boolean);
-  return `With ${formatList(missingSteps)} measured, the score could be anywhere from ${range.minScore} to ${range.maxScore}.`;
+  return `With ${formatList(missingSteps)} measured, the score would be from ${range.minScore} to ${range.maxScore}.`;
 }
 
 /**

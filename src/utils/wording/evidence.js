@@ -16,7 +16,7 @@ function describeMissingReadings({ readings }) {
   ].filter(Boolean);
   return {
     title: 'There is no score yet.',
-    message: `It needs a reading at ${formatList(missingNames)}. You can save this now and finish it later.`,
+    message: `It needs a reading at ${formatList(missingNames)}. It can be finished later.`,
   };
 }
 

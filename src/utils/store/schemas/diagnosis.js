@@ -8,13 +8,14 @@ import {
   idField,
   numberArrayField,
   numberField,
+  parentIdField,
   positionField,
   timestampField,
 } from './fields';
 
 export const diagnosisSchema = v.strictObject({
   id: idField,
-  propertyId: idField,
+  propertyId: parentIdField,
   createdAt: timestampField,
   status: v.picklist(['draft', 'complete']),
   score: v.nullable(v.pipe(createRangeField(0, 100), v.integer())),
@@ -29,7 +30,7 @@ export const diagnosisSchema = v.strictObject({
 
 export const positionReadingSchema = v.strictObject({
   id: idField,
-  diagnosisId: idField,
+  diagnosisId: parentIdField,
   position: positionField,
   laeqDb: numberField,
   bands: bandsField,
@@ -41,7 +42,7 @@ export const positionReadingSchema = v.strictObject({
 
 export const knockResultSchema = v.strictObject({
   id: idField,
-  diagnosisId: idField,
+  diagnosisId: parentIdField,
   peakDb: numberField,
   decayMs: v.nullable(numberField),
   lowBandRatio: createRangeField(0, 1),

@@ -10,7 +10,7 @@ export const MAX_CALIBRATION_OFFSET_DB = 20;
 
 // An id is part of a route's path, so it is limited to URL-safe characters.
 const ID_PATTERN = /^[\w-]{1,40}$/;
-const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
+const TIMESTAMP_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:\d\d)$/;
 
 function isNumberArray(value) {
   return Array.isArray(value) && value.every(Number.isFinite);
@@ -37,10 +37,13 @@ export const idField = v.custom(
   `Expected an id that matches ${ID_PATTERN}`,
 );
 
+// assertRecordsValid checks that it equals a parent's id, which has passed idField.
+export const parentIdField = v.string();
+
 export const timestampField = v.custom(
   (value) =>
     typeof value === 'string' && TIMESTAMP_PATTERN.test(value) && !Number.isNaN(Date.parse(value)),
-  'Expected an ISO timestamp in UTC with milliseconds',
+  'Expected an ISO timestamp with a time zone',
 );
 
 export const calibrationOffsetField = createRangeField(

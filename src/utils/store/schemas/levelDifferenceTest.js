@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { TEST_SURFACES } from '../../acoustics/levelDifference';
 import { MIN_SOURCE_BAND_COUNT } from '../../dsp/testSignalFaults';
 import { TONE_BAND_CENTRES_HZ } from '../../dsp/tonePlan';
-import { createRangeField, idField, timestampField } from './fields';
+import { createRangeField, idField, parentIdField, timestampField } from './fields';
 
 const MAX_DIFFERENCE_DB = 250;
 
@@ -16,7 +16,7 @@ const bandDifferenceSchema = v.strictObject({
 // The grade is derived from the bands. A difference needs no calibration offset.
 export const levelDifferenceTestSchema = v.strictObject({
   id: idField,
-  diagnosisId: idField,
+  diagnosisId: parentIdField,
   createdAt: timestampField,
   surface: v.picklist(TEST_SURFACES),
   bandDifferences: v.pipe(

@@ -7,6 +7,7 @@ import {
   createRangeField,
   idField,
   numberField,
+  parentIdField,
   positionField,
   timestampField,
 } from './fields';
@@ -34,7 +35,7 @@ function hasConsistentResult({ before, after, beforeDb, afterDb, actualDeltaDb, 
 export const verificationSchema = v.pipe(
   v.strictObject({
     id: idField,
-    diagnosisId: idField,
+    diagnosisId: parentIdField,
     countermeasureId: v.picklist(COUNTERMEASURES.map(({ id }) => id)),
     position: positionField,
     createdAt: timestampField,
