@@ -7,6 +7,8 @@ const FORMAT_PCM = 1;
 const FORMAT_FLOAT = 3;
 const FORMAT_EXTENSIBLE = 0xfffe;
 const SUPPORTED_BIT_DEPTHS = { [FORMAT_PCM]: [16, 24, 32], [FORMAT_FLOAT]: [32, 64] };
+// The analyzers size their buffers from the rate, so a corrupt header must not reach them.
+const MAX_SAMPLE_RATE_HZ = 384000;
 
 function decodeInterleavedSamples(wav) {
   const { audioFormat, subformat, bitsPerSample } = wav.fmt;
@@ -33,6 +35,9 @@ function decodeWav(bytes) {
   const { numChannels: channelCount, sampleRate: sampleRateHz } = wav.fmt;
   if (!(channelCount > 0 && sampleRateHz > 0)) {
     throw new Error(`the header gives ${channelCount} channels at ${sampleRateHz} Hz`);
+  }
+  if (sampleRateHz > MAX_SAMPLE_RATE_HZ) {
+    throw new Error(`the sample rate of ${sampleRateHz} Hz exceeds ${MAX_SAMPLE_RATE_HZ} Hz`);
   }
   const interleavedSamples = decodeInterleavedSamples(wav);
   const samples = new Float32Array(Math.floor(interleavedSamples.length / channelCount));

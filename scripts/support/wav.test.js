@@ -64,6 +64,12 @@ test('refuses an unsupported encoding', () => {
   expect(() => readWavFile(writeBytes(wav.toBuffer()))).toThrow(/input\.wav.*format tag 7/);
 });
 
+test('refuses a sample rate above 384 kHz', () => {
+  const wav = createWav({ bitDepth: '16', fullScale: 2 ** 15 });
+  wav.fmt.sampleRate = 500000;
+  expect(() => readWavFile(writeBytes(wav.toBuffer()))).toThrow(/500000 Hz exceeds/);
+});
+
 test.each(['', 'not audio'])('names a file that holds %j', (content) => {
   expect(() => readWavFile(writeBytes(content))).toThrow(/Cannot read .*input\.wav/);
 });

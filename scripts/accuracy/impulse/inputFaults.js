@@ -1,5 +1,6 @@
 import { clipSamples } from '../../../dev/signals/sources';
 import { convertPowerToDb } from '../../../src/utils/acoustics/decibels';
+import { getPeakAmplitude } from '../../../src/utils/dsp/impulse/clipping';
 import { sampleRateHz } from './knockScenes';
 
 // What a phone's input stage can do to a scene. Each function returns new samples.
@@ -60,8 +61,7 @@ export function applyGainControl({ samples }, { thresholdDb, attackMs, releaseDb
 
 /** Clips the scene by `overloadDb` at `limit`, where 1 is full scale. */
 export function applyOverload({ samples }, { overloadDb, limit }) {
-  const peakAmplitude = samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
-  const gain = (limit * 10 ** (overloadDb / 20)) / peakAmplitude;
+  const gain = (limit * 10 ** (overloadDb / 20)) / getPeakAmplitude(samples);
   return clipSamples(
     samples.map((sample) => sample * gain),
     limit,

@@ -4,6 +4,7 @@ import { createRandom } from '../../../dev/signals/random';
 import { renderScene } from '../../../dev/signals/scene';
 import { clipSamples } from '../../../dev/signals/sources';
 import { createClapAnalyzer } from '../../../src/utils/dsp/clapAnalyzer';
+import { getPeakAmplitude } from '../../../src/utils/dsp/impulse/clipping';
 import { getPercentile } from '../../../src/utils/statistics';
 import { convolveSamples } from '../../support/convolution';
 import { readManifestFiles } from '../../support/manifest';
@@ -16,6 +17,8 @@ const BURST_SEC = 0.006;
 const CLIPPING_GAIN = 10;
 // The spectrum of a short burst varies widely, so every room gets several.
 const BURSTS_PER_ROOM = 4;
+// Few rooms are unprocessed, and a percentile of a few trials would depend on the seed.
+const BURSTS_PER_UNPROCESSED_ROOM = 25;
 const SIMULATED_ROOM_COUNT = 100;
 // A real clap rings for about 0.17 s itself, which hides a shorter reverberation.
 const MIN_REAL_CLAP_RT60_SEC = 0.4;
@@ -26,7 +29,7 @@ const scaleAboveBackground = (marginDb) => (samples) =>
   scaleToPeak(samples, { sampleRateHz, peakDb: BACKGROUND_DB + marginDb });
 
 function scaleToClip(samples) {
-  const peakAmplitude = samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
+  const peakAmplitude = getPeakAmplitude(samples);
   return samples.map((sample) => (sample * CLIPPING_GAIN) / peakAmplitude);
 }
 
@@ -83,28 +86,30 @@ function measureRealRooms(dataDirectory, random) {
   });
   const createBurst = () =>
     new Float32Array(Math.round(BURST_SEC * sampleRateHz)).map(() => random.getGaussian());
-  const burstTrials = rooms.flatMap((room) =>
-    Array.from({ length: BURSTS_PER_ROOM }, () => exciteRoom(room, createBurst())),
-  );
+  const createBurstTrials = (room, length) =>
+    Array.from({ length }, () => exciteRoom(room, createBurst()));
+  const burstTrials = rooms.flatMap((room) => createBurstTrials(room, BURSTS_PER_ROOM));
+  const unprocessedTrials = rooms
+    .filter(({ isProcessed }) => !isProcessed)
+    .flatMap((room) => createBurstTrials(room, BURSTS_PER_UNPROCESSED_ROOM));
   const clapTrials = rooms
     .filter(({ expectedSec }) => expectedSec > MIN_REAL_CLAP_RT60_SEC)
     .map((room) => exciteRoom(room, random.pickItem(claps)));
   const measureErrors = (trials, scaleSamples) =>
     trials.map((trial) => measureError(trial, scaleSamples, random));
 
-  const loudErrors = measureErrors(burstTrials, scaleAboveBackground(45));
   return [
     {
       key: 'loud',
       label: `${rooms.length} real rooms, 45 dB above ambient`,
-      errors: loudErrors,
+      errors: measureErrors(burstTrials, scaleAboveBackground(45)),
       maxMedian: 0.04,
       maxP90: 0.12,
     },
     {
       key: 'unprocessed',
       label: 'The unprocessed rooms among them',
-      errors: loudErrors.filter((_, index) => !burstTrials[index].isProcessed),
+      errors: measureErrors(unprocessedTrials, scaleAboveBackground(45)),
       maxP90: 0.08,
     },
     {

@@ -1,5 +1,5 @@
 import { convertDbToPower, convertPowerToDb } from '../../acoustics/decibels';
-import { getMean, getPercentile } from '../../statistics';
+import { getMean, getMedian, getPercentile } from '../../statistics';
 import { countBlocks, getIntervalPowers } from './envelope';
 
 const INTERVAL_BLOCKS = countBlocks(50);
@@ -8,7 +8,7 @@ const QUIET_PERCENT = 20;
 const MARGIN_RATIO = convertDbToPower(5);
 
 /**
- * Returns the mean power of `envelope` between impulses, or 0 if the capture holds only zeros.
+ * Returns the power of `envelope` between impulses, or 0 if the capture holds only zeros.
  * Intervals of digital silence, such as a file's padding, are no background and are left out.
  */
 export function estimateBackgroundPower(envelope, { blockCount, isZeroBlock }) {
@@ -19,7 +19,8 @@ export function estimateBackgroundPower(envelope, { blockCount, isZeroBlock }) {
   });
   if (powers.length === 0) return 0;
   const maxPower = MARGIN_RATIO * getPercentile(powers, QUIET_PERCENT);
-  return getMean(powers.filter((power) => power <= maxPower));
+  // The end of a long decay is inside the margin, and would raise a mean.
+  return getMedian(powers.filter((power) => power <= maxPower));
 }
 
 const BUSY_PERCENT = 75;

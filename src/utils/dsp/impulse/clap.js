@@ -16,8 +16,8 @@ const MIN_PEAK_ABOVE_BACKGROUND_DB = 25;
 // Under this margin above the background, much of the 20 dB fall is extrapolated.
 const MIN_EXACT_PEAK_ABOVE_BACKGROUND_DB = 35;
 const MIN_DECAY_BLOCKS = countBlocks(120);
-// The octave filters ring too long to measure less, and no room in a home has more.
-const MIN_RT60_SEC = 0.08;
+// A clap itself rings for longer than the minimum, and no room in a home exceeds the maximum.
+const MIN_RT60_SEC = 0.1;
 const MAX_RT60_SEC = 4;
 // Adjacent octaves of a room differ less than this, so another sound has lengthened one of them.
 const MAX_OCTAVE_RATIO = 2.2;

@@ -36,7 +36,7 @@ const ATTACK_BLOCKS = countBlocks(50);
 const MIN_CLIPPED_SHARE = 0.02;
 const MAX_CLIPPED_SHARE = 0.95;
 
-function getPeakAmplitude(samples) {
+export function getPeakAmplitude(samples) {
   let peakAmplitude = 0;
   for (let index = 0; index < samples.length; index++) {
     peakAmplitude = Math.max(peakAmplitude, Math.abs(samples[index]));

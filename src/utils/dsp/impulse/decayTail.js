@@ -6,10 +6,12 @@ import { fitLine } from './lineFit';
 // T20 ends 25 dB down, and energy further down than this adds nothing to it.
 const MAX_RANGE_DB = 45;
 // The tail's line is fitted between these levels relative to the floor.
-const FIT_TOP_DB = 12;
+const FIT_TOP_DB = 15;
 const FIT_BOTTOM_DB = -20;
 // The line replaces the measured decay from this level relative to the floor.
-const TRUNCATION_DB = -2;
+const TRUNCATION_DB = 4;
+// A decay has reached the floor only if it was recorded until its line fell to this level.
+const CONFIRMATION_DB = -8;
 // The loudest intervals hold the direct sound, which is no part of the room's decay.
 const DIRECT_INTERVAL_COUNT = 3;
 const MIN_INTERVAL_COUNT = 4;
@@ -87,6 +89,6 @@ export function findDecayTail(envelope, range, backgroundPower) {
     endPower: convertDbToPower(getStartLevelDb(intervalCount)),
     slopeDbPerBlock: line.slope / WINDOW_BLOCKS,
     rangeDb: Math.min(peakDb, line.intercept) - floorDb,
-    hasReachedFloor: truncationIndex <= powers.length,
+    hasReachedFloor: getIndexAtLevel(line, floorDb + CONFIRMATION_DB) <= powers.length,
   };
 }

@@ -3,9 +3,9 @@ import { countBlocks, findPeak } from './envelope';
 import { fitT20Blocks, getEnergyDecayCurve } from './reverbTime';
 
 const PEAK_SEARCH_BLOCKS = countBlocks(100);
-// An octave with this range relies equally on its own late slope and the wide-band one.
-const EQUAL_WEIGHT_RANGE_DB = 25;
-const WEIGHT_EXPONENT = 4;
+// At this range and rate (an RT60 of 0.5 s), an octave's own late slope and the wide-band one count
+// equally. A larger range or a slower decay puts more of the octave above the noise.
+const EQUAL_WEIGHT = { rangeDb: 30, slopeDbPerBlock: -0.24 };
 const MIN_RANGE_DB = 6;
 // A decay that another sound or the capture's end cuts short must have covered the T20 range.
 const MAX_INTERRUPTED_LEVEL_DB = -27;
@@ -23,8 +23,9 @@ export function findImpulseTail(envelope, backgroundPower) {
 // An octave that barely clears the noise shows only its steep early part. The wide band stays
 // above the noise for longer, so its late slope is the better estimate of the hidden part.
 function blendSlopes(tail, wideBandTail) {
-  const rangeRatio = Math.max(tail.rangeDb, 0) / EQUAL_WEIGHT_RANGE_DB;
-  const wideBandWeight = 1 / (1 + rangeRatio ** WEIGHT_EXPONENT);
+  const rangeRatio = Math.max(tail.rangeDb, 0) / EQUAL_WEIGHT.rangeDb;
+  const durationRatio = EQUAL_WEIGHT.slopeDbPerBlock / wideBandTail.slopeDbPerBlock;
+  const wideBandWeight = 1 / (1 + rangeRatio ** 4 * durationRatio ** 2);
   const blocksPerDb =
     (1 - wideBandWeight) / tail.slopeDbPerBlock + wideBandWeight / wideBandTail.slopeDbPerBlock;
   return 1 / blocksPerDb;
