@@ -5,6 +5,7 @@ import { createSpeechSource } from '../signals/speech';
 import { createToneSource } from '../signals/tone';
 
 const TRAFFIC_LOOP_SEC = 300;
+const ENGINE_FREQUENCY_HZ = 55;
 const BEAT_PERIOD_SEC = 0.5;
 const BEAT_DECAY_DB_PER_SEC = 30;
 // A sine at this level has ten times the amplitude of full scale.
@@ -18,9 +19,18 @@ function createTrafficSource({ sampleRateHz, seed }) {
     durationSec: TRAFFIC_LOOP_SEC,
     seed,
     backgroundDb: 44,
-    halfWidthSec: 1.5,
+    carsPerMinute: 10,
+    halfWidthSec: 0.8,
   });
-  return applyGain(createNoiseSource({ sampleRateHz, levelDb, spectrum: 'traffic', seed }), {
+  const tyreNoise = createNoiseSource({ sampleRateHz, levelDb, spectrum: 'traffic', seed });
+  const engineTones = [1, 2, 3, 4].map((harmonic) =>
+    createToneSource({
+      sampleRateHz,
+      frequencyHz: harmonic * ENGINE_FREQUENCY_HZ,
+      levelDb: levelDb + 2 - 2 * harmonic,
+    }),
+  );
+  return applyGain(mixSources([tyreNoise, ...engineTones]), {
     sampleRateHz,
     getGainDb: (timeSec) => getLevelDb(timeSec % TRAFFIC_LOOP_SEC) - levelDb,
   });

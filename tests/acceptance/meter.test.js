@@ -132,6 +132,12 @@ describe('meter', () => {
     expect(services.keepAwake.isActive()).toBe(false);
   });
 
+  test('names the source with its confidence', async () => {
+    const app = await renderApp({ scenarioId: 'conversation' });
+    await startMeter(4000);
+    expect(readAloud(app, 'What it sounds like')).toMatch(/^Sounds like, Speech, \d\d% sure$/);
+  });
+
   test('changes to the night limits during a run', async () => {
     const startMs = new Date(2027, 0, 9, 21, 59, 59).getTime();
     const app = await renderApp({ scenarioId: 'steady-52', startMs });

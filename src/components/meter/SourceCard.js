@@ -31,7 +31,13 @@ const SOURCE_TILES = {
 export function SourceCard({ meter: { liveStore, isRunning } }) {
   const sourceGuess = useLiveState(liveStore, (state) => state?.sourceGuess);
   const confidence = useLiveState(liveStore, (state) => state?.confidence);
-  const { kind, label, confidenceText } = getSourceWording({ sourceGuess, confidence, isRunning });
+  const isOverloaded = useLiveState(liveStore, (state) => state?.isOverloaded);
+  const { kind, label, confidenceText } = getSourceWording({
+    sourceGuess,
+    confidence,
+    isRunning,
+    isOverloaded,
+  });
   const caption = isRunning || !sourceGuess ? 'Sounds like' : 'Last sounded like';
   return (
     <SpokenOnDemand

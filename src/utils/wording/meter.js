@@ -143,9 +143,11 @@ export function describeStatistics(statistics) {
 }
 
 /** Returns `{ kind, label, confidenceText }`. `kind` is `sourceGuess`, "uncertain" or "unknown". */
-export function getSourceWording({ sourceGuess, confidence, isRunning }) {
+export function getSourceWording({ sourceGuess, confidence, isRunning, isOverloaded }) {
   if (!sourceGuess) return { kind: 'unknown', label: isRunning ? 'Listening…' : 'Not known yet' };
-  if (confidence < MIN_SOURCE_CONFIDENCE) return { kind: 'uncertain', label: 'Uncertain' };
+  // Clipping adds harmonics, so the classifier's confidence does not apply to it.
+  if (isOverloaded || confidence < MIN_SOURCE_CONFIDENCE)
+    return { kind: 'uncertain', label: 'Uncertain' };
   const label = SOURCE_LABELS[sourceGuess];
   // "quiet" follows from the level, so it has no confidence to show.
   if (sourceGuess === 'quiet') return { kind: sourceGuess, label };

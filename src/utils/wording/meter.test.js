@@ -76,6 +76,11 @@ test.each([
   expect([wording.label, wording.confidenceText]).toEqual([label, confidenceText]);
 });
 
+test('a confident guess is uncertain during an overload', () => {
+  const guess = { sourceGuess: 'machinery', confidence: 0.99, isOverloaded: true };
+  expect(getSourceWording(guess).label).toBe('Uncertain');
+});
+
 test.each([
   [7.9, '0:07'],
   [3599, '59:59'],
