@@ -7,11 +7,11 @@ export const section = {
   name: 'levels',
   title: 'weighted levels and octave bands',
   hasDataMetrics: true,
-  measureMetrics: ({ dataDirectory, seed }) => [
+  measureMetrics: async ({ dataDirectory, seed }) => [
     ...(dataDirectory === undefined
       ? []
       : [...measureStandardMetrics(dataDirectory), ...measureReferenceMetrics(dataDirectory)]),
     ...measureBandMetrics(seed),
-    ...measureMemoryMetrics(seed),
+    ...(await measureMemoryMetrics(seed)),
   ],
 };
