@@ -18,6 +18,7 @@ import { createHand } from './hand';
 
 // Long enough for the tracker to see a stop, and too short for a hold.
 const PAUSE_SEC = 1;
+const LOOP_PAUSE_SEC = 5;
 const WALK_SEC = 3.5;
 const STANDING_POSITION = [0, 0, STANDING_DISTANCE_M];
 
@@ -60,9 +61,12 @@ export function createScriptedUser({ clock, getState }) {
     const points = getSweepPoints(draft.surface);
     // After the tap that starts a sweep, the hand waits for the tracker to anchor.
     const isRunning = getTimeSec() - lastIdleSec > PAUSE_SEC;
-    pointIndex = isRunning ? pointIndex + Math.sign(draft.spots.length - pointIndex) : 0;
-    const point = points[pointIndex];
-    return { position: point ? getHoldPosition(point) : getViewingPosition(draft) };
+    // After the last point come the first one again, and the step back.
+    const endIndex = draft.spots.length < points.length ? draft.spots.length : points.length + 1;
+    pointIndex = isRunning ? pointIndex + Math.sign(endIndex - pointIndex) : 0;
+    if (pointIndex > points.length) return { position: getViewingPosition(draft) };
+    const position = getHoldPosition(points[pointIndex % points.length]);
+    return { position, pauseSec: pointIndex === points.length ? LOOP_PAUSE_SEC : PAUSE_SEC };
   }
 
   function getGoal(draft) {
@@ -81,7 +85,7 @@ export function createScriptedUser({ clock, getState }) {
     const draft = selectMapDraft(getState());
     if (selectLockOwnerId(getState()) === null) lastIdleSec = timeSec;
     if (hand.isMoving(timeSec - 0.1)) poseStore.setValue(hand.getPose(timeSec));
-    if (!draft || hand.isMoving(timeSec - PAUSE_SEC)) return;
+    if (!draft || hand.isMoving(timeSec - (lastGoal.pauseSec ?? PAUSE_SEC))) return;
 
     const goal = { angles: ZERO_VECTOR, ...getGoal(draft) };
     const distanceM = getLength(subtractVectors(goal.position, lastGoal.position));

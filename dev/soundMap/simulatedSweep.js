@@ -4,7 +4,7 @@ import { createSurfaceTracker } from '../../src/utils/geometry/surfaceTracker';
 import { addVectors, ZERO_VECTOR } from '../../src/utils/geometry/vectors';
 import {
   addSpot,
-  finishSpots,
+  closeLoop,
   getMapStep,
   mapDraftReducer,
   recordHold,
@@ -22,6 +22,7 @@ const BUFFER_SEC = 0.1;
 const HAND_DRIFT_M_PER_SEC = 0.01;
 const MOVE_RANGE_SEC = [0.6, 1.4];
 const REACTION_RANGE_SEC = [0.2, 0.6];
+const TAP_DELAY_SEC = 1;
 const WALK_BACK_RANGE_SEC = [3, 6];
 // Standard deviations: of the aim along the frame, of the return to a spot, and of each angle.
 const AIM_ERROR_M = 0.03;
@@ -109,7 +110,10 @@ export function simulateSweep({ holds, field, random, sensorErrors }) {
     measureSpot(hold);
     if (analyzer.getLiveState().isComplete) recoverTracking();
   });
-  dispatch(finishSpots());
+  moveTo(spotHolds[0], RETURN_ERROR_M, MOVE_RANGE_SEC);
+  advanceBy(TAP_DELAY_SEC);
+  const { position } = tracker.getState();
+  dispatch(closeLoop(position));
 
   for (let step = getMapStep(draft); 'spotIndex' in step; step = getMapStep(draft)) {
     analyzer = null;

@@ -27,7 +27,11 @@ test('a tracked sweep finds the leak, saves it and shows it after a restart', as
   await app.checkScreen('map-sweep-ready');
   await flow.runSweep(42000);
   await app.checkScreen('map-sweep-running');
-  await app.advanceClock(38000);
+  while (!(await page.getByRole('button', { name: 'Finish here' }).isVisible())) {
+    await app.advanceClock(1000);
+  }
+  await app.checkScreen('map-sweep-near-start');
+  await app.advanceClock(18000);
   await expect(page.getByText('Move closer to measure')).toBeVisible();
   await app.checkScreen('map-sweep-pulled-back');
   await app.pressControl('Finish');

@@ -15,25 +15,25 @@ import { ProgressRing } from '../common/ProgressRing';
 import { Row } from '../common/Row';
 import { TextPair } from '../common/TextPair';
 
-const MAX_SHEET_HEIGHT_RATIO = 0.58;
+const MAX_HEIGHT_RATIOS = { full: 0.58, low: 0.45 };
 const RING_SIZE = 52;
 
 /**
  * The sheet under the camera view: scrolling children, then the step's `actions`. `controls`
- * (`{ canUndo, onUndo, onRestart }`) are the same in every step.
+ * (`{ canUndo, onUndo, onRestart }`) are the same in every step. `isLow` leaves more of the view.
  */
-export function MapSheet({ actions, controls, children }) {
+export function MapSheet({ actions, controls, isLow = false, children }) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const sheetStyle = {
     backgroundColor: colors.background,
-    maxHeight: height * MAX_SHEET_HEIGHT_RATIO,
+    maxHeight: height * MAX_HEIGHT_RATIOS[isLow ? 'low' : 'full'],
     paddingBottom: bottom,
   };
   return (
     <View style={[styles.sheet, sheetStyle]}>
-      <ScrollView bounces={false} tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
         {children}
       </ScrollView>
       <View style={styles.actions}>{actions}</View>

@@ -3,7 +3,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDiagnosis } from '../../hooks/useDiagnosis';
@@ -15,7 +15,6 @@ import { saveSurfaceMap } from '../../utils/store/soundMapActions';
 import { describeFinding, SURFACE_NOUNS } from '../../utils/wording/soundMap';
 import { describeRecentring } from '../../utils/wording/soundMapSteps';
 import { AppText } from '../common/AppText';
-import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { ErrorNotice } from '../common/ErrorNotice';
@@ -27,15 +26,13 @@ import { CameraOverlay, MapStage, PlanPanel, useCameraViewport, useIsPulledBack 
 const ZOOM_STEP_RATIO = 1.12;
 
 /** The plan, or the markers in the camera view: tracked if the phone still is, else re-centred. */
-function ReviewStage({ map, tracking: { tracker, poseStore } }) {
+function ReviewStage({ map, tracking: { tracker, poseStore }, distanceM, onChangeDistance }) {
   const defaultView = getDefaultView(map, useCameraViewport());
   const isPulledBack = useIsPulledBack(poseStore, map);
-  // The assumed distance of the re-centred camera, or null before a re-centre.
-  const [distanceM, setDistanceM] = useState(null);
 
   function recentreCamera(nextDistanceM = distanceM ?? defaultView.distanceM) {
     tracker.recentreCamera(defaultView.target, nextDistanceM);
-    setDistanceM(nextDistanceM);
+    onChangeDistance(nextDistanceM);
   }
 
   if (distanceM === null && !isPulledBack) {
@@ -82,7 +79,12 @@ function ReviewStage({ map, tracking: { tracker, poseStore } }) {
               onPress={() => recentreCamera(distanceM / ZOOM_STEP_RATIO)}
             />
           </Card>
-          <Button label="Plan" variant="secondary" isCompact onPress={() => setDistanceM(null)} />
+          <Button
+            label="Plan"
+            variant="secondary"
+            isCompact
+            onPress={() => onChangeDistance(null)}
+          />
         </>
       )}
     </>
@@ -90,11 +92,7 @@ function ReviewStage({ map, tracking: { tracker, poseStore } }) {
   return (
     <>
       <CameraOverlay map={map} poseStore={poseStore} hasReticle={distanceM !== null} />
-      <MapStage buttons={buttons}>
-        <View style={styles.hint}>
-          <Badge label={describeRecentring(map)} />
-        </View>
-      </MapStage>
+      <MapStage buttons={buttons} />
     </>
   );
 }
@@ -105,6 +103,8 @@ export function ReviewStep({ map, tracking, controls }) {
   const { goBack } = useNavigation();
   const showToast = useToast();
   const { runSave, isSaving, errorMessage } = useSave();
+  // The assumed distance of the re-centred camera, or null before a re-centre.
+  const [distanceM, setDistanceM] = useState(null);
   const { title } = describeFinding(map);
   useAnnouncement(title);
 
@@ -118,9 +118,15 @@ export function ReviewStep({ map, tracking, controls }) {
   const saveLabel = map.hotspots.length > 0 ? 'Save hotspots' : 'Save map';
   return (
     <>
-      <ReviewStage map={map} tracking={tracking} />
+      <ReviewStage
+        map={map}
+        tracking={tracking}
+        distanceM={distanceM}
+        onChangeDistance={setDistanceM}
+      />
       <MapSheet
         controls={controls}
+        isLow={distanceM !== null}
         actions={
           <>
             <ErrorNotice message={errorMessage} />
@@ -128,9 +134,16 @@ export function ReviewStep({ map, tracking, controls }) {
           </>
         }
       >
-        <AppText variant="subheading" role="heading">
-          {title}
-        </AppText>
+        {distanceM !== null && (
+          <AppText variant="caption" color="textMuted">
+            {describeRecentring(map)}
+          </AppText>
+        )}
+        {(distanceM === null || map.hotspots.length === 0) && (
+          <AppText variant="subheading" role="heading">
+            {title}
+          </AppText>
+        )}
         <MapFinding map={map} />
         <MapLegend map={map} />
         {diagnosis.soundMaps.some(({ surface }) => surface === map.surface) && (
@@ -144,6 +157,5 @@ export function ReviewStep({ map, tracking, controls }) {
 }
 
 const styles = StyleSheet.create({
-  hint: { flex: 1, alignItems: 'center' },
   zoom: { flexDirection: 'row', gap: 0, padding: 0, borderRadius: 22 },
 });

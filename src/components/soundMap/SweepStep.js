@@ -7,7 +7,7 @@ import { useDispatch } from 'react-redux';
 import { useLiveState } from '../../hooks/useCapture';
 import { useSweep } from '../../hooks/useSweep';
 import { MIN_SPOT_COUNT } from '../../utils/acoustics/hotspots';
-import { finishSpots } from '../../utils/soundMap/mapDraft';
+import { canCloseLoop, closeLoop, finishSpots } from '../../utils/soundMap/mapDraft';
 import { getSweepPrompt, getSweepStartPrompt } from '../../utils/wording/soundMapSteps';
 import { Button, ButtonRow } from '../common/Button';
 import { CaptureNotice } from '../common/CaptureNotice';
@@ -18,11 +18,11 @@ import { CameraOverlay, MapStage, PlanPanel, useIsPulledBack } from './MapStage'
 // The statuses without a hold, and so without a level to show.
 const STATUS_ICONS = { moving: Move, measured: Check, notUpright: Smartphone, pulledBack: Move };
 
-function RunningPrompt({ map, liveStore }) {
+function RunningPrompt({ map, liveStore, offersLoop }) {
   const status = useLiveState(liveStore, (liveState) =>
     liveState?.isExtended ? 'extended' : liveState?.status,
   );
-  const prompt = getSweepPrompt(status, map) ?? getSweepPrompt('settling', map);
+  const prompt = getSweepPrompt(status, map, offersLoop) ?? getSweepPrompt('settling', map);
   if (status in STATUS_ICONS) return <MapPrompt icon={STATUS_ICONS[status]} {...prompt} />;
   const ring = <HoldRing liveStore={liveStore} calibrationOffsetDb={map.calibrationOffsetDb} />;
   return <MapPrompt leading={ring} {...prompt} />;
@@ -36,10 +36,23 @@ export function SweepStep({ map, tracking, controls }) {
   const { spots } = map;
   const isRunning = capture.status === 'running';
   const canFinish = spots.length >= MIN_SPOT_COUNT;
+  const isNearStart = useLiveState(tracking.poseStore, ({ microphonePosition }) =>
+    canCloseLoop(spots, microphonePosition),
+  );
+  const offersLoop = isRunning && isNearStart && !isPulledBack;
   const showsCamera = isRunning ? isPulledBack : spots.length === 0;
   const finishSweep = () => dispatch(finishSpots());
 
   function renderActions() {
+    if (offersLoop) {
+      const finishAtStart = () => dispatch(closeLoop(tracking.tracker.getState().position));
+      return (
+        <>
+          <Button label="Finish here" variant="secondary" isCompact onPress={finishSweep} />
+          <Button label="I’m back at the start" onPress={finishAtStart} />
+        </>
+      );
+    }
     if (isRunning) return <Button label="Finish" isDisabled={!canFinish} onPress={finishSweep} />;
     if (spots.length === 0) return <Button label="Start here" onPress={startSweep} />;
     return <Button label="I’m back at the start" onPress={() => startSweep(spots[0].position)} />;
@@ -53,14 +66,14 @@ export function SweepStep({ map, tracking, controls }) {
           <PlanPanel
             map={map}
             poseStore={isRunning ? tracking.poseStore : null}
-            targetIndex={isRunning ? null : 0}
+            targetIndex={isRunning && !offersLoop ? null : 0}
           />
         )}
       </MapStage>
       <MapSheet controls={controls} actions={renderActions()}>
         <CaptureNotice capture={capture} />
         {isRunning ? (
-          <RunningPrompt map={map} liveStore={capture.liveStore} />
+          <RunningPrompt map={map} liveStore={capture.liveStore} offersLoop={offersLoop} />
         ) : (
           <MapPrompt
             icon={isLost ? MapPinOff : Smartphone}

@@ -13,6 +13,9 @@ const HOTSPOT_MIN_EXCESS_DB = 3;
 const MAX_HOLD_DISAGREEMENT_DB = 3;
 // A hold may end this far over the background, in the tail of a passing sound.
 const BACKGROUND_TOLERANCE_DB = 1;
+// Where the quiet spots scatter, as under a television or in standing waves, chance makes loud
+// ones too. A hotspot must then exceed that scatter by this factor.
+const SCATTER_FACTOR = 3;
 // Loud spots this close are neighbours in a sweep, and hear the same leak.
 const SAME_LEAK_DISTANCE_M = 0.45;
 // The margin over the room's centre that also makes a weak point.
@@ -100,18 +103,26 @@ function rankSpots(map) {
     .sort((a, b) => b.excessDb - a.excessDb);
 }
 
+/** The scatter is taken below the median, where a leak cannot widen it. */
+function getMinExcessDb(spots) {
+  const levelsDb = spots.map(({ holds }) => sumLevelsDb(holds[0]));
+  const scatterDb = getMedian(levelsDb) - getPercentile(levelsDb, 10);
+  return Math.max(HOTSPOT_MIN_EXCESS_DB, SCATTER_FACTOR * scatterDb);
+}
+
 /**
  * Returns the loudest spot of each leak of a fully measured `map`, the strongest first. Each is a
  * hotspot once it has enough holds, and a candidate until then.
  */
 export function findLeaks(map) {
+  const minExcessDb = getMinExcessDb(map.spots);
   const leaks = [];
   for (const spot of rankSpots(map)) {
     const isNewLeak = leaks.every(
       ({ position }) => getPlanarDistance(position, spot.position) > SAME_LEAK_DISTANCE_M,
     );
     const { isSkipped } = map.spots[spot.spotIndex];
-    if (spot.excessDb >= HOTSPOT_MIN_EXCESS_DB && isNewLeak && !isSkipped) leaks.push(spot);
+    if (spot.excessDb >= minExcessDb && isNewLeak && !isSkipped) leaks.push(spot);
   }
   return leaks.slice(0, MAX_HOTSPOT_COUNT);
 }
@@ -132,7 +143,8 @@ function classifyMapWithoutHotspots(spots, roomLevelDb) {
   if (loudestDb < MICROPHONE_FLOOR_DB + HOTSPOT_MIN_EXCESS_DB) return 'tooQuiet';
   const hadCandidate = spots.some(({ holds, isSkipped }) => holds.length > 1 || isSkipped);
   const isOverRoom = roomLevelDb !== null && medianDb - roomLevelDb >= WHOLE_SURFACE_MIN_EXCESS_DB;
-  return isOverRoom && !hadCandidate ? 'even' : 'noClearLeak';
+  const isEven = !hadCandidate && getMinExcessDb(spots) === HOTSPOT_MIN_EXCESS_DB;
+  return isOverRoom && isEven ? 'even' : 'noClearLeak';
 }
 
 /**

@@ -6,7 +6,7 @@ import {
   isMeasured,
   MIN_SPOT_COUNT,
 } from '../acoustics/hotspots';
-import { getPlanarDistance } from '../geometry/vectors';
+import { addVectors, getPlanarDistance, subtractVectors } from '../geometry/vectors';
 
 // "tracked" follows the phone. "compass" and "tap" mark the spots first and then measure each.
 export const MAP_MODES = ['tracked', 'compass', 'tap'];
@@ -20,6 +20,15 @@ export const MODES_BY_CAPABILITY = {
 export const MAX_SPOT_COUNT = 48;
 // Half the advised step between spots, and well over the error of one move.
 const MIN_SPOT_DISTANCE_M = 0.15;
+// The drift of a sweep round a window rarely exceeds this.
+const MAX_LOOP_GAP_M = 0.45;
+
+/** Returns whether the tracked `position` may be the first spot again, after a path away from it. */
+export function canCloseLoop(spots, position) {
+  if (!position || spots.length < MIN_SPOT_COUNT) return false;
+  const isNearStart = (point) => getPlanarDistance(point, spots[0].position) <= MAX_LOOP_GAP_M;
+  return isNearStart(position) && !spots.every((spot) => isNearStart(spot.position));
+}
 
 export function isNewPosition(spots, position) {
   return spots.every((spot) => getPlanarDistance(spot.position, position) >= MIN_SPOT_DISTANCE_M);
@@ -56,6 +65,17 @@ const mapDraftSlice = createSlice({
       pushHistory(draft);
       draft.hasAllSpots = true;
     },
+    /** Ends a sweep at its first spot, tracked as `position`, and spreads that drift over the path. */
+    closeLoop(draft, { payload: position }) {
+      const { spots } = original(draft);
+      pushHistory(draft);
+      draft.hasAllSpots = true;
+      if (!canCloseLoop(spots, position)) return;
+      const drift = subtractVectors(position, spots[0].position);
+      draft.spots.forEach((spot, index) => {
+        spot.position = addVectors(spot.position, drift, -index / spots.length);
+      });
+    },
     /** Stores the bands of the hold that the current step asks for. */
     recordHold(draft, { payload: bands }) {
       const { name, spotIndex } = getMapStep(original(draft));
@@ -83,6 +103,7 @@ export const {
   discardMap,
   addSpot,
   finishSpots,
+  closeLoop,
   recordHold,
   skipCandidate,
   undoMapChange,

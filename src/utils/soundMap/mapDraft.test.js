@@ -5,6 +5,7 @@ import { soundMapSchema } from '../store/schemas/soundMap';
 import { describeFinding, describeHotspot } from '../wording/soundMap';
 import {
   addSpot,
+  closeLoop,
   finishSpots,
   getMapStep,
   mapDraftReducer,
@@ -95,6 +96,13 @@ describe('confirmation', () => {
     expect(hotspots.map(({ zone }) => zone)).toEqual(['topRight', 'bottomRight', 'bottomLeft']);
   });
 
+  test('a spot that is within the scatter of an unsteady sound is no leak', () => {
+    const draft = createSweep(
+      [35, 43, 37, 40, 41, 36, 45, 40, 39].map((levelDb) => createBands(levelDb)),
+    );
+    expect(getFinishedMap(draft, 30).finding).toBe('noClearLeak');
+  });
+
   test('the bass that a corner adds by reflection is no leak', () => {
     const cornerBands = createBands(40, 'low').map(
       (levelDb, index) => levelDb + (index < 3 ? 8 : 0),
@@ -148,6 +156,18 @@ describe('the draft', () => {
   test('the spot limit moves on to measuring', () => {
     const draft = addSpots(Array.from({ length: MAX_SPOT_COUNT + 5 }, (_, index) => index));
     expect([draft.spots.length, getMapStep(draft).name]).toEqual([MAX_SPOT_COUNT, 'measure']);
+  });
+
+  test('closing the loop spreads the drift over the spots', () => {
+    const { spots } = mapDraftReducer(addSpots([0, 1, 2, 3, 4]), closeLoop([0, 0.25, 0]));
+    expect(spots.map(({ position }) => position[1])).toEqual(
+      [0, -0.05, -0.1, -0.15, -0.2].map((y) => expect.closeTo(y)),
+    );
+  });
+
+  test('closing the loop far from the first spot moves no spot', () => {
+    const draft = addSpots([0, 1, 2, 3, 4]);
+    expect(mapDraftReducer(draft, closeLoop([4, 0, 0])).spots).toEqual(draft.spots);
   });
 
   test('undo takes back the last hold', () => {

@@ -57,7 +57,7 @@ export function describeFinding({ finding, surface, dominantBand, hotspots }) {
     default:
       return {
         title: 'No clear leak',
-        detail: `No spot was confirmed as louder than the rest of the ${noun}. A steady noise on the other side makes leaks easier to find.`,
+        detail: `No spot stood out from the rest of the ${noun}. A noise that comes and goes can hide a leak: the test sound, played on the other side, is steadier.`,
       };
   }
 }

@@ -52,7 +52,7 @@ export const HOLD_PROMPTS = {
   extended: { title: 'Louder here. Keep holding', detail: 'Checking that it is not just passing.' },
 };
 
-export function describeSpotProgress(spotCount) {
+function describeSpotProgress(spotCount) {
   const missingCount = MIN_SPOT_COUNT - spotCount;
   return missingCount > 0
     ? `At least ${formatCount(missingCount, 'more spot')} to go.`
@@ -60,9 +60,11 @@ export function describeSpotProgress(spotCount) {
 }
 
 /** Returns the prompt for a `status` of a running sweep, or "extended" for a loud hold. */
-export function getSweepPrompt(status, { surface, spots }) {
+export function getSweepPrompt(status, { surface, spots }, isNearStart = false) {
   const noun = SURFACE_NOUNS[surface];
-  const progress = describeSpotProgress(spots.length);
+  const progress = isNearStart
+    ? 'End on the ringed first spot, which straightens the map.'
+    : describeSpotProgress(spots.length);
   return {
     ...HOLD_PROMPTS,
     settling: { title: 'Hold still', detail: 'Getting ready to follow your hand.' },
@@ -93,7 +95,7 @@ export function getSweepStartPrompt({ surface, spots }, isLost) {
 }
 
 export function describeRecentring({ surface }) {
-  return `Step back and aim at the middle of the ${SURFACE_NOUNS[surface]}.`;
+  return `Step back, aim at the middle of the ${SURFACE_NOUNS[surface]} and re-centre.`;
 }
 
 export function getMarkPrompt({ mode, surface, spots }, isCentred) {
