@@ -15,7 +15,9 @@ const MAX_HOLD_DISAGREEMENT_DB = 3;
 const BACKGROUND_TOLERANCE_DB = 1;
 // Where the quiet spots scatter, as under a television or in standing waves, chance makes loud
 // ones too. A hotspot must then exceed that scatter by this factor.
-const SCATTER_FACTOR = 3;
+const SCATTER_FACTOR = 4;
+// The scatter that the background tolerance alone leaves in simulated sweeps.
+const INHERENT_SCATTER_DB = 0.6;
 // Loud spots this close are neighbours in a sweep, and hear the same leak.
 const SAME_LEAK_DISTANCE_M = 0.45;
 // The margin over the room's centre that also makes a weak point.
@@ -107,7 +109,7 @@ function rankSpots(map) {
 function getMinExcessDb(spots) {
   const levelsDb = spots.map(({ holds }) => sumLevelsDb(holds[0]));
   const scatterDb = getMedian(levelsDb) - getPercentile(levelsDb, 10);
-  return Math.max(HOTSPOT_MIN_EXCESS_DB, SCATTER_FACTOR * scatterDb);
+  return Math.max(HOTSPOT_MIN_EXCESS_DB, SCATTER_FACTOR * (scatterDb - INHERENT_SCATTER_DB));
 }
 
 /**
