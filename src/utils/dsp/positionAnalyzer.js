@@ -1,12 +1,11 @@
 import { getMean } from '../statistics';
-import { LEAD_IN_SEC } from './constants';
+import { createCaptureWindow } from './captureWindow';
 import { getDisturbanceThresholdDb, getUndisturbedReading, INTERVAL_SEC } from './disturbance';
 import { createLevelStream } from './levelStream';
 
 /** Measures the level and octave bands at one position for `durationSec`, after the lead-in. */
 export function createPositionAnalyzer({ sampleRateHz, fullScaleDb, durationSec = 10 }) {
-  const leadInLength = Math.round(LEAD_IN_SEC * sampleRateHz);
-  const totalLength = leadInLength + Math.round(durationSec * sampleRateHz);
+  const captureWindow = createCaptureWindow({ sampleRateHz, durationSec });
   const blockEnergies = [];
   const spans = [];
   const stream = createLevelStream({
@@ -18,13 +17,9 @@ export function createPositionAnalyzer({ sampleRateHz, fullScaleDb, durationSec 
       spans.push({ levelDb, energy, bandEnergies: bandEnergies.slice() });
     },
   });
-  let receivedLength = 0;
 
   function addSamples(samples) {
-    const startIndex = Math.max(leadInLength - receivedLength, 0);
-    const endIndex = Math.min(totalLength - receivedLength, samples.length);
-    stream.addSamples(samples.subarray(startIndex, endIndex));
-    receivedLength += endIndex;
+    stream.addSamples(captureWindow.selectSamples(samples));
   }
 
   function getMeasuredSec() {
@@ -49,9 +44,7 @@ export function createPositionAnalyzer({ sampleRateHz, fullScaleDb, durationSec 
   function getLiveState() {
     return {
       levelDb: blockEnergies.length > 0 ? getLevelDb(-getBlockCount(1)) : null,
-      progress: receivedLength / totalLength,
-      remainingSec: Math.max(durationSec - getMeasuredSec(), 0),
-      isComplete: receivedLength === totalLength,
+      ...captureWindow.getProgress(),
     };
   }
 
