@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { BAND_GROUPS } from '../../acoustics/bands';
 import { SURFACES, ZONES } from '../../geometry/surfaceZones';
-import { createRangeField, idField, numberField } from './fields';
+import { createRangeField, idField, numberField, parentIdField } from './fields';
 
 const MAX_COORDINATE_M = 1000;
 
@@ -11,7 +11,7 @@ const coordinateField = createRangeField(-MAX_COORDINATE_M, MAX_COORDINATE_M);
 /** A confirmed leak. A map without one stores no hotspot, so each marks a real intrusion path. */
 export const hotspotSchema = v.strictObject({
   id: idField,
-  diagnosisId: idField,
+  diagnosisId: parentIdField,
   // Metres from the map's origin: to the right, up, and out of the surface.
   x: coordinateField,
   y: coordinateField,

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { BAND_GROUPS } from '../../acoustics/bands';
 import { SURFACES } from '../../geometry/surfaceZones';
 import { MAP_MODES, MAX_SPOT_COUNT } from '../../soundMap/mapDraft';
-import { calibrationOffsetField, idField } from './fields';
+import { calibrationOffsetField, idField, parentIdField } from './fields';
 
 function isSpot(spot) {
   return Array.isArray(spot) && spot.length === 3 && spot.every(Number.isSafeInteger);
@@ -21,7 +21,7 @@ const spotsField = v.custom(
 /** The latest map of one surface of a diagnosis. Its hotspots are records of their own. */
 export const soundMapSchema = v.strictObject({
   id: idField,
-  diagnosisId: idField,
+  diagnosisId: parentIdField,
   surface: v.picklist(SURFACES),
   mode: v.picklist(MAP_MODES),
   finding: v.picklist(['hotspots', 'even', 'noClearLeak', 'tooQuiet']),
