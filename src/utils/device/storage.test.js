@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createStorage } from './storage';
@@ -18,6 +20,28 @@ test('resolves to null for a missing key', async () => {
 test('rejects when the read fails', async () => {
   AsyncStorage.getItem.mockRejectedValueOnce(new Error('Row too big to fit into CursorWindow'));
   await expect(createStorage().getItem('records')).rejects.toThrow('CursorWindow');
+});
+
+test('rejects again when iOS reports a file that it failed to read as missing', async () => {
+  const storage = createStorage();
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Failed to read storage file.'));
+  await Promise.allSettled([storage.getItem('dropped')]);
+  await expect(storage.getItem('dropped')).rejects.toThrow('Failed to read storage file');
+});
+
+test('resolves to null for a missing key after any other failure', async () => {
+  const storage = createStorage();
+  AsyncStorage.getItem.mockRejectedValueOnce(new Error('database is locked'));
+  await Promise.allSettled([storage.getItem('missing')]);
+  expect(await storage.getItem('missing')).toBeNull();
+});
+
+test('the installed iOS source has the error messages that the adapter matches', () => {
+  const sourcePath =
+    require.resolve('@react-native-async-storage/async-storage/ios/RNCAsyncStorage.mm');
+  const source = readFileSync(sourcePath, 'utf8');
+  expect(source).toContain('@"Failed to read storage file.');
+  expect(source).toContain('@"Incorrect encoding of storage file');
 });
 
 test('rejects when the write fails', async () => {
