@@ -13,10 +13,11 @@ export function createFakeAudioSource({ clock, createSource, permissionAnswer })
     sampleRateHz: 48000,
     startDelayMs: 0,
     startFailureCount: 0,
+    stopFailureCount: 0,
     isStalled: false,
   };
   const queuedSources = [];
-  // A start without a stop leaves the earlier stream in this list, as it would on a phone.
+  // The adapter rejects a second start. Here it stays in this list, so that a test can count it.
   const openStreams = [];
 
   async function start({ onBuffer }) {
@@ -45,10 +46,18 @@ export function createFakeAudioSource({ clock, createSource, permissionAnswer })
     scheduleBuffer();
   }
 
+  // Like the adapter, it closes the stream even when it rejects.
+  async function stop() {
+    clock.clearTimeout(openStreams.pop()?.timeoutId);
+    if (behaviour.stopFailureCount === 0) return;
+    behaviour.stopFailureCount--;
+    throw new Error('The fake microphone failed to stop.');
+  }
+
   return {
     ...createFakePermission(permissionAnswer),
     start,
-    stop: async () => clock.clearTimeout(openStreams.pop()?.timeoutId),
+    stop,
     behaviour,
     /** Plays `source` in the next capture, in place of the scenario's signal. */
     queueSource: (source) => queuedSources.push(source),

@@ -34,6 +34,10 @@ export function createFakeClock(startMs = DEFAULT_START_MS) {
     },
     clearTimeout: (timerId) => timers.delete(timerId),
     advanceTime,
+    /** Moves the time without running a timer, as a blocked or suspended thread does. */
+    skipTime(durationMs) {
+      nowMs += durationMs;
+    },
   };
 }
 

@@ -2,9 +2,12 @@ import { FULL_SCALE_DB } from '../dsp/constants';
 import { createStreamMonitor } from '../dsp/streamMonitor';
 import { lockAcquired, lockReleased } from '../store/captureLockSlice';
 import { createTaskQueue } from '../taskQueue';
+import { createWatchdog } from './watchdog';
 
 const STALL_TIMEOUT_MS = 1500;
 const START_TIMEOUT_MS = 5000;
+// Android may report "active" only just after its permission dialog has resolved.
+const FOREGROUND_TIMEOUT_MS = 1500;
 const LIVE_STATE_INTERVAL_SEC = 0.1;
 const KEEP_AWAKE_TAG = 'capture';
 
@@ -42,24 +45,31 @@ export function createCaptureController({ services, dispatch }) {
   const enqueueTask = createTaskQueue();
   let endActiveCapture = null;
 
+  async function closeStream({ interruptionReason, result }) {
+    // The source releases its stream even when it rejects.
+    await Promise.allSettled([audioSource.stop()]);
+    // The haptic follows the stop, because iOS mutes haptics while it records.
+    if (interruptionReason || result?.errorCode) haptics.notifyWarning();
+    else if (result) haptics.notifySuccess();
+  }
+
   /**
    * Starts a capture and returns the function that stops it. `onEnd` is called once, with
    * `{ result }`, `{ interruptionReason }` or, after a stop, `{}`.
    */
   function startCapture({ ownerId, onEnd, ...pipelineOptions }) {
     endActiveCapture?.({});
+    const requestedAtMs = clock.now();
     let hasEnded = false;
-    let timeoutId = null;
+    let isAwaitingForeground = appState.getStatus() === 'background';
     const addBuffer = createBufferPipeline(pipelineOptions, endCapture);
-
-    function restartTimeout(timeoutMs) {
-      clock.clearTimeout(timeoutId);
-      timeoutId = clock.setTimeout(() => endCapture({ interruptionReason: 'stalled' }), timeoutMs);
-    }
+    const watchdog = createWatchdog(clock, (interruptionReason) =>
+      endCapture({ interruptionReason }),
+    );
 
     function receiveBuffer(buffer) {
       if (hasEnded) return;
-      restartTimeout(STALL_TIMEOUT_MS);
+      watchdog.restartTimeout(STALL_TIMEOUT_MS, 'stalled');
       try {
         addBuffer(buffer);
       } catch {
@@ -70,38 +80,47 @@ export function createCaptureController({ services, dispatch }) {
     async function openStream() {
       if (hasEnded) return;
       await audioSource.start({ onBuffer: receiveBuffer });
-      if (!hasEnded) restartTimeout(STALL_TIMEOUT_MS);
+      if (!hasEnded) watchdog.restartTimeout(STALL_TIMEOUT_MS, 'stalled');
+    }
+
+    function enqueueStart() {
+      watchdog.restartTimeout(START_TIMEOUT_MS, 'startFailed');
+      // A start can fail while the system still closes the previous stream, so it is tried twice.
+      enqueueTask(() => openStream().catch(openStream)).catch(() =>
+        endCapture({ interruptionReason: 'startFailed' }),
+      );
+    }
+
+    // "inactive" (the control centre, a notification shade) never ends a capture.
+    function receiveAppStatus(status) {
+      // Timers pause in the background, so the watchdog alone cannot tell how long that lasted.
+      const isOverdue = isAwaitingForeground && clock.now() - requestedAtMs > FOREGROUND_TIMEOUT_MS;
+      if (status === 'background' || isOverdue) {
+        endCapture({ interruptionReason: 'background' });
+      } else if (isAwaitingForeground) {
+        isAwaitingForeground = false;
+        enqueueStart();
+      }
     }
 
     function endCapture(outcome) {
       if (hasEnded) return;
       hasEnded = true;
       endActiveCapture = null;
-      clock.clearTimeout(timeoutId);
+      watchdog.cancelTimeout();
       unsubscribeAppState();
       keepAwake.deactivate(KEEP_AWAKE_TAG);
       dispatch(lockReleased());
-      // The haptic follows the stop, because iOS mutes haptics while it records.
-      enqueueTask(async () => {
-        await audioSource.stop();
-        if (outcome.interruptionReason || outcome.result?.errorCode) haptics.notifyWarning();
-        else if (outcome.result) haptics.notifySuccess();
-      });
+      enqueueTask(() => closeStream(outcome));
       onEnd(outcome);
     }
 
-    // "inactive" (the control centre, a notification shade) never ends a capture.
-    const unsubscribeAppState = appState.subscribe((status) => {
-      if (status === 'background') endCapture({ interruptionReason: 'background' });
-    });
+    const unsubscribeAppState = appState.subscribe(receiveAppStatus);
     endActiveCapture = endCapture;
     dispatch(lockAcquired(ownerId));
     keepAwake.activate(KEEP_AWAKE_TAG);
-    restartTimeout(START_TIMEOUT_MS);
-    // A start can fail while the system still closes the previous stream, so it is tried twice.
-    enqueueTask(() => openStream().catch(openStream)).catch(() =>
-      endCapture({ interruptionReason: 'startFailed' }),
-    );
+    if (isAwaitingForeground) watchdog.restartTimeout(FOREGROUND_TIMEOUT_MS, 'background');
+    else enqueueStart();
 
     return () => endCapture({});
   }
