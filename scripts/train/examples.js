@@ -22,21 +22,20 @@ function extractFeatures({ samples, sampleRateHz }) {
 /**
  * Returns, for every clip, `{ label, groupId, dataset }` and the feature vectors of its scenes:
  * a list of `trainingFeatures`, and the `directFeatures` and `wallFeatures` of the two test scenes.
+ * A clip that is tested must be left out of training whole.
  */
 export async function buildExamples({ dataDirectory, seed }) {
   const { buildTestScene, buildTrainingScene } = createSceneBuilder(createRandom(seed));
   const examples = [];
   for await (const { label, groupId, dataset, recording } of readClips(dataDirectory)) {
-    examples.push({
-      label,
-      groupId,
-      dataset,
-      trainingFeatures: Array.from({ length: SCENES_PER_CLIP }, () =>
-        extractFeatures(buildTrainingScene(recording)),
-      ),
-      directFeatures: extractFeatures(buildTestScene(recording, { isThroughWall: false })),
-      wallFeatures: extractFeatures(buildTestScene(recording, { isThroughWall: true })),
-    });
+    const augmentedFeatures = Array.from({ length: SCENES_PER_CLIP }, () =>
+      extractFeatures(buildTrainingScene(recording)),
+    );
+    const directFeatures = extractFeatures(buildTestScene(recording, { isThroughWall: false }));
+    const wallFeatures = extractFeatures(buildTestScene(recording, { isThroughWall: true }));
+    // Augmentation blurs a sound's own detail, so a training clip also counts in its plain scenes.
+    const trainingFeatures = [...augmentedFeatures, directFeatures, directFeatures, wallFeatures];
+    examples.push({ label, groupId, dataset, trainingFeatures, directFeatures, wallFeatures });
   }
   return examples;
 }
