@@ -98,7 +98,7 @@ export function checkAndroidProject(project) {
   ];
 }
 
-export function checkIosProject({ infoPlistKeys, infoPlistStrings }) {
+export function checkIosProject({ infoPlistKeys, infoPlistStrings, ...project }) {
   return [
     checkNames(
       'ios usage descriptions',
@@ -110,5 +110,10 @@ export function checkIosProject({ infoPlistKeys, infoPlistStrings }) {
       !infoPlistStrings.some((text) => text.startsWith('Allow $(PRODUCT_NAME)')),
     ),
     checkCondition('ios has no UIBackgroundModes', !infoPlistKeys.includes('UIBackgroundModes')),
+    // CocoaPods prefers a package's prebuilds directory to its source.
+    checkCondition(
+      'ios expo-audio is built from source with the built-in microphone patch',
+      !project.hasAudioPrebuilds && project.audioStreamSource.includes('builtInMic'),
+    ),
   ];
 }

@@ -70,7 +70,12 @@ describe('checkIosProject', () => {
     'NSMicrophoneUsageDescription',
     'NSMotionUsageDescription',
   ];
-  const project = { infoPlistKeys, infoPlistStrings: ['$(PRODUCT_NAME)'] };
+  const project = {
+    infoPlistKeys,
+    infoPlistStrings: ['$(PRODUCT_NAME)'],
+    hasAudioPrebuilds: false,
+    audioStreamSource: '$0.portType == .builtInMic',
+  };
 
   test('passes the expected project', () => {
     expect(getFailures(checkIosProject(project))).toEqual([]);
@@ -80,6 +85,8 @@ describe('checkIosProject', () => {
     ['NSFaceIDUsageDescription', { infoPlistKeys: [...infoPlistKeys, 'NSFaceIDUsageDescription'] }],
     ['UIBackgroundModes', { infoPlistKeys: [...infoPlistKeys, 'UIBackgroundModes'] }],
     ['defaults', { infoPlistStrings: ['Allow $(PRODUCT_NAME) to access your microphone'] }],
+    ['from source', { hasAudioPrebuilds: true }],
+    ['patch', { audioStreamSource: '' }],
   ])('reports one failure that names %s', (expectedText, change) => {
     expect(getFailures(checkIosProject({ ...project, ...change }))).toEqual([
       expect.stringContaining(expectedText),

@@ -6,8 +6,9 @@ import { XML } from 'expo/config-plugins';
 import { PROJECT_ROOT, readJson, runExpo } from './project';
 
 const PREBUILD_INPUTS = ['app.json', 'package.json', 'assets', 'plugins'];
-const AUDIO_STREAM_PATH =
-  'node_modules/expo-audio/android/src/main/java/expo/modules/audio/AudioStream.kt';
+
+const getAudioPath = (relativePath) =>
+  path.join(PROJECT_ROOT, 'node_modules/expo-audio', relativePath);
 
 async function readManifest(manifestPath) {
   return (await XML.readXMLAsync({ path: manifestPath })).manifest;
@@ -45,8 +46,16 @@ export async function prebuildProjects(directory) {
       libraryManifests: await readLibraryManifests(),
       gradleProperties: readFileSync(androidPath('gradle.properties'), 'utf8'),
       buildFromSource: readJson(directory, 'package.json').expo.autolinking.android.buildFromSource,
-      audioStreamSource: readFileSync(path.join(directory, AUDIO_STREAM_PATH), 'utf8'),
+      audioStreamSource: readFileSync(
+        getAudioPath('android/src/main/java/expo/modules/audio/AudioStream.kt'),
+        'utf8',
+      ),
     },
-    ios: { infoPlistKeys: plist.dict[0].key, infoPlistStrings: plist.dict[0].string },
+    ios: {
+      infoPlistKeys: plist.dict[0].key,
+      infoPlistStrings: plist.dict[0].string,
+      hasAudioPrebuilds: existsSync(getAudioPath('prebuilds')),
+      audioStreamSource: readFileSync(getAudioPath('ios/AudioStream.swift'), 'utf8'),
+    },
   };
 }
