@@ -28,6 +28,8 @@ export function normaliseAcceleration({ x, y, z }, platform) {
  */
 export function normaliseMotionEvent({ acceleration, rotation, rotationRate }, platform) {
   if (!acceleration || !rotation || !rotationRate) return null;
+  // Android's pitch is the arcsine of a float that rounding can take past 1 in an upright phone.
+  if (Number.isNaN(rotation.beta)) return null;
   const alpha = rotation.alpha + CONVENTIONS[platform].yawOffsetRad;
   // The rates are in the order x, y, z on Android and z, y, x on iOS; their length is the same.
   const turnRateDegPerSec = getLength([rotationRate.alpha, rotationRate.beta, rotationRate.gamma]);

@@ -70,6 +70,11 @@ describe('device motion', () => {
     expect(rotateVector(readSample().rotation, CAMERA_AXIS)).toEqual(matchVector(NORTH));
   });
 
+  test('an event whose pitch is NaN is dropped', () => {
+    const event = { ...NATIVE_EVENTS.motion, rotation: { alpha: 0, beta: NaN, gamma: 0 } };
+    expect(readSamples('motion', [[DeviceMotion, event]])).toEqual([]);
+  });
+
   test('acceleration follows the motion', () => {
     const { rotation, acceleration } = readSample();
     expect(rotateVector(rotation, acceleration)).toEqual(matchVector(EAST));
