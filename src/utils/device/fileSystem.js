@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { Directory, File, Paths } from 'expo-file-system';
 
 const EXPORT_DIRECTORY_NAME = 'Exports';
-// expo-print and expo-document-picker write to these cache directories on both platforms.
+// expo-print and, on Android, expo-document-picker write to the last two cache directories.
 const TEMPORARY_DIRECTORY_NAMES = [EXPORT_DIRECTORY_NAME, 'Print', 'DocumentPicker'];
 
 // Each export has its own directory, so that a later export with the same `fileName` cannot
