@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createDemoRecords } from '../../dev/demoRecords';
+import { serializeBackup } from '../../src/utils/export/backupFile';
 import { advanceClock, runAction } from '../support/renderApp';
 
 // Controls that end a flow are pressed less often, so that the walk also gets deep into flows.
@@ -79,6 +81,11 @@ function changeDeviceBehaviour({ app, random }) {
   }
 }
 
+function queueBackupFile({ app, random }) {
+  const text = serializeBackup(createDemoRecords(), '2027-01-01T00:00:00.000Z');
+  app.services.filePicker.queuedTexts.push(random.pickItem([text, text, text.slice(0, 500)]));
+}
+
 // `run` may return a detail for the log, such as the label that it pressed.
 export const ACTIONS = [
   { name: 'tap', weight: 60, run: (context) => tapControl(context, 1) },
@@ -102,6 +109,7 @@ export const ACTIONS = [
       app.services.storage.behaviour.writeFailureCount = 1;
     },
   },
+  { name: 'pick a backup next', weight: 0.3, run: queueBackupFile },
   {
     name: 'restart',
     weight: 0.7,

@@ -1,5 +1,6 @@
 import { convertDbToPower, convertPowerToDb } from '../acoustics/decibels';
-import { CLIPPING_AMPLITUDE, LEAD_IN_SEC } from './constants';
+import { createCaptureWindow } from './captureWindow';
+import { CLIPPING_AMPLITUDE } from './constants';
 import { createFramer } from './framer';
 import { createSpectrumAnalyzer } from './spectrum';
 import { checkSourceBands, screenFrames, summarizeFrame } from './testSignalFaults';
@@ -44,8 +45,7 @@ export function createTestSignalAnalyzer({
   const frameLength = 2 ** Math.ceil(Math.log2(MIN_FRAME_SEC * sampleRateHz));
   const hopLength = frameLength / 2;
   const binWidthHz = sampleRateHz / frameLength;
-  const leadInLength = Math.round(LEAD_IN_SEC * sampleRateHz);
-  const totalLength = leadInLength + Math.round(durationSec * sampleRateHz);
+  const captureWindow = createCaptureWindow({ sampleRateHz, durationSec });
   const fullScalePower = convertDbToPower(fullScaleDb);
   const { bands, binCount } = mapToneBins(binWidthHz);
   const { computePowerSpectrum } = createSpectrumAnalyzer(frameLength);
@@ -54,7 +54,6 @@ export function createTestSignalAnalyzer({
   );
   const framer = createFramer({ frameLength, hopLength, onFrame: addFrame });
   const frames = [];
-  let receivedLength = 0;
   let levelDb = null;
   let errorCode;
 
@@ -80,19 +79,12 @@ export function createTestSignalAnalyzer({
   }
 
   function addSamples(samples) {
-    const startIndex = Math.max(leadInLength - receivedLength, 0);
-    const endIndex = Math.min(totalLength - receivedLength, samples.length);
-    framer.addSamples(samples.subarray(startIndex, endIndex));
-    receivedLength += endIndex;
+    framer.addSamples(captureWindow.selectSamples(samples));
   }
 
   function getLiveState() {
-    return {
-      levelDb,
-      progress: receivedLength / totalLength,
-      remainingSec: Math.min((totalLength - receivedLength) / sampleRateHz, durationSec),
-      isComplete: receivedLength === totalLength || errorCode !== undefined,
-    };
+    const { progress, remainingSec, isComplete } = captureWindow.getProgress();
+    return { levelDb, progress, remainingSec, isComplete: isComplete || errorCode !== undefined };
   }
 
   function getResult() {
