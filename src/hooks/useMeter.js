@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { getMeterReading } from '../utils/acoustics/meterReading';
 import { createMeterAnalyzer } from '../utils/dsp/meterAnalyzer';
+import { rejectTaps } from '../utils/dsp/tapRejection';
 import { selectSettings } from '../utils/store/selectors';
 import { useCapture, useLiveState } from './useCapture';
 import { usePeriod } from './usePeriod';
@@ -15,8 +16,21 @@ export function useMeter() {
   const analyzerRef = useRef(null);
 
   function createAnalyzer(options) {
-    analyzerRef.current = createMeterAnalyzer({ ...options, calibrationOffsetDb });
+    analyzerRef.current = rejectTaps(
+      createMeterAnalyzer({ ...options, calibrationOffsetDb }),
+      options,
+    );
     return analyzerRef.current;
+  }
+
+  function startMeter() {
+    analyzerRef.current = null;
+    capture.startCapture({ createAnalyzer });
+  }
+
+  function stopMeter() {
+    capture.stopCapture();
+    capture.liveStore.setValue(analyzerRef.current?.getStateBeforeTap() ?? null);
   }
 
   function resetMeter() {
@@ -30,7 +44,8 @@ export function useMeter() {
     isRunning: capture.status === 'running',
     calibrationOffsetDb,
     period,
-    startMeter: () => capture.startCapture({ createAnalyzer }),
+    startMeter,
+    stopMeter,
     resetMeter,
   };
 }

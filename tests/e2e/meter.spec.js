@@ -14,7 +14,7 @@ test('a run goes from idle through the details to its average', async ({ app, pa
   await app.pressControl('Meter');
   await app.checkScreen('meter-idle');
   await app.pressControl('Start');
-  await app.advanceClock(62000);
+  await app.advanceClock(62500);
   await app.checkScreen('meter-running');
   await app.pressControl('Details');
   await app.advanceClock(1000);
@@ -22,7 +22,7 @@ test('a run goes from idle through the details to its average', async ({ app, pa
   await app.checkScreen('meter-details');
   await app.pressControl('Close details');
   await app.pressControl('Stop');
-  await expect(page.getByText('dB(A) average over 1:03')).toBeVisible();
+  await expect(page.getByText('dB(A) average over 1:02')).toBeVisible();
   await app.checkScreen('meter-stopped');
 });
 
@@ -61,7 +61,7 @@ test('an overlay does not end the run, and the background does', async ({ app, p
   await expect(page.getByRole('button', { name: 'Stop' })).toBeVisible();
   await app.setAppState('background');
   await app.setAppState('active');
-  await expect(page.getByText('dB(A) average over 0:09')).toBeVisible();
+  await expect(page.getByText('dB(A) average over 0:08')).toBeVisible();
   await app.checkScreen('meter-interrupted');
 });
 

@@ -6,7 +6,7 @@ import { useLiveState } from '../../hooks/useCapture';
 import { Button, ButtonRow } from '../common/Button';
 
 export function MeterControls({ meter }) {
-  const { capture, liveStore, isRunning, startMeter, resetMeter } = meter;
+  const { capture, liveStore, isRunning, startMeter, stopMeter, resetMeter } = meter;
   const hasFigures = useLiveState(liveStore, (state) => state !== null);
   const startLabel = capture.status === 'interrupted' ? 'Retry' : 'Start';
   return (
@@ -21,7 +21,7 @@ export function MeterControls({ meter }) {
       <Button
         label={isRunning ? 'Stop' : startLabel}
         icon={isRunning ? Square : Play}
-        onPress={isRunning ? capture.stopCapture : startMeter}
+        onPress={isRunning ? stopMeter : startMeter}
       />
     </ButtonRow>
   );
