@@ -4,8 +4,8 @@ import { useServices } from './useServices';
 
 /**
  * `shareFile(createFile)` runs `createFile(services)`, a function from export/exportFiles.js, and
- * opens the share sheet. A call while one is running is ignored, and so is a file that is ready
- * only after the screen has closed.
+ * opens the share sheet. It resolves to false after a failure and for a call while one is running.
+ * A file that is ready only after the screen has closed is not shared.
  */
 export function useFileShare() {
   const services = useServices();
@@ -21,15 +21,17 @@ export function useFileShare() {
   }, []);
 
   async function shareFile(createFile) {
-    if (isRunningRef.current) return;
+    if (isRunningRef.current) return false;
     isRunningRef.current = true;
     setStatus('busy');
     try {
       const file = await createFile(services);
       if (isMountedRef.current) await services.fileSharing.shareFile(file);
       setStatus('idle');
+      return true;
     } catch {
       setStatus('failed');
+      return false;
     } finally {
       isRunningRef.current = false;
     }

@@ -25,8 +25,8 @@ async function pickFile(app, text) {
   await pressControl(/^Restore a backup/);
 }
 
-async function openResult() {
-  const app = await renderApp({ records: RECORDS });
+async function openResult(records = RECORDS) {
+  const app = await renderApp({ records });
   await pressControl(/^高円寺 302/);
   await pressControl(/grade A/i);
   return app;
@@ -120,6 +120,19 @@ describe('temporary files', () => {
 });
 
 describe('report', () => {
+  test('holds the notes only when the user includes them', async () => {
+    const { services } = await openResult(
+      createRecords({ name: '高円寺 302', notes: 'Offer less' }),
+    );
+    const printSpy = jest.spyOn(services.printer, 'printToPdf');
+    await pressControl('Share report');
+    await pressControl('Share without notes');
+    await pressControl('Share report');
+    await pressControl('Include my notes');
+    await pressControl('Share with notes');
+    expect(printSpy.mock.calls.map(([html]) => html.includes('Offer less'))).toEqual([false, true]);
+  });
+
   test('the result shares a PDF that is named after the property', async () => {
     const { services } = await openResult();
     await pressControl('Share report');

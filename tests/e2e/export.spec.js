@@ -23,9 +23,9 @@ async function downloadText(page, rowName) {
   return readFileSync(await (await downloadPromise).path(), 'utf8');
 }
 
-async function openReport(app, page) {
+async function openReport(app, page, label = 'Share report') {
   const reportPromise = page.context().waitForEvent('page');
-  await app.pressControl('Share report');
+  await app.pressControl(label);
   return reportPromise;
 }
 
@@ -120,10 +120,11 @@ test('the result shows a failed print, and then shares its report', async ({ app
   await pressRow(page, /grade A/i);
   await setBehaviour(page, 'printer', { failureCount: 1 });
   await app.pressControl('Share report');
+  await app.checkScreen('report-notes');
+  await app.pressControl('Share without notes');
   await expect(page.getByText('Could not share the report')).toBeVisible();
   await app.checkScreen('report-failed');
-  await app.pressControl('OK');
-  const report = await openReport(app, page);
+  const report = await openReport(app, page, 'Share without notes');
   await expect(report.getByRole('heading', { level: 1 })).toHaveText('Maison Koenji 302');
 });
 

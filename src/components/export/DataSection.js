@@ -58,7 +58,7 @@ export function DataSection() {
         <ActionRow
           icon={Sheet}
           title="Export readings"
-          message={diagnoses.length > 0 ? 'A CSV file for Excel or Numbers' : 'No readings yet'}
+          message={diagnoses.length > 0 ? 'A spreadsheet file, with your notes' : 'No readings yet'}
           isAvailable={diagnoses.length > 0}
           isBusy={csvShare.isBusy}
           onPress={() => csvShare.shareFile((services) => createCsvFile(services, diagnoses))}

@@ -1,4 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -9,20 +10,33 @@ import { SIZES } from '../../utils/theme';
 import { IconButton } from '../common/IconButton';
 import { BusyIndicator } from './BusyIndicator';
 import { ShareFailureDialog } from './FailureDialog';
+import { ShareNotesDialog } from './ShareNotesDialog';
 
 /** A header action that shares a PDF of one diagnosis, or of a comparison of several. */
 export function ShareReportButton({ diagnoses }) {
   const { calibrationOffsetDb } = useSelector(selectSettings);
   const share = useFileShare();
-
-  function shareReport() {
-    share.shareFile((services) => createReportFile(services, { diagnoses, calibrationOffsetDb }));
-  }
+  const [isAskingAboutNotes, setIsAskingAboutNotes] = useState(false);
+  // A comparison never prints notes.
+  const hasNotes = diagnoses.length === 1 && diagnoses[0].property.notes.trim() !== '';
+  const createFile = (services, reportedDiagnoses = diagnoses) =>
+    createReportFile(services, { diagnoses: reportedDiagnoses, calibrationOffsetDb });
 
   if (share.isBusy) return <BusyIndicator label="Making the report" style={styles.indicator} />;
   return (
     <>
-      <IconButton label="Share report" icon={Share} onPress={shareReport} />
+      <IconButton
+        label="Share report"
+        icon={Share}
+        onPress={() => (hasNotes ? setIsAskingAboutNotes(true) : share.shareFile(createFile))}
+      />
+      {isAskingAboutNotes && (
+        <ShareNotesDialog
+          diagnosis={diagnoses[0]}
+          createFile={createFile}
+          onClose={() => setIsAskingAboutNotes(false)}
+        />
+      )}
       <ShareFailureDialog share={share} title="Could not share the report" />
     </>
   );
