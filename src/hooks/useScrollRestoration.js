@@ -1,20 +1,24 @@
 import { useRef } from 'react';
-import { useLocation } from 'react-router-native';
+import { useLocation, useNavigationType } from 'react-router-native';
 
-// The router unmounts a covered screen, so offsets are kept here, by its history entry.
-const scrollOffsets = new WeakMap();
+// The router unmounts a covered screen, so positions are kept here, by the key of its history entry.
+const scrollPositions = new Map();
 
-/** Returns props for a ScrollView or FlatList that restore its offset after going back. */
-export function useScrollRestoration() {
-  const location = useLocation();
-  const scrollRef = useRef(null);
-  const pendingOffsetRef = useRef(scrollOffsets.get(location) ?? 0);
+/**
+ * Returns `saveOffset` and `restoreOffset`, which return the view in `scrollRef` to where it was
+ * after going back. It starts at the top instead if `contentKey` has changed meanwhile.
+ */
+export function useScrollRestoration(scrollRef, contentKey) {
+  const { key: locationKey } = useLocation();
+  const isReturning = useNavigationType() === 'POP';
+  const position = isReturning ? scrollPositions.get(locationKey) : undefined;
+  const pendingOffsetRef = useRef(
+    position && position.contentKey === contentKey ? position.offset : 0,
+  );
 
   return {
-    ref: scrollRef,
-    scrollEventThrottle: 100,
-    onScroll: ({ nativeEvent }) => scrollOffsets.set(location, nativeEvent.contentOffset.y),
-    onContentSizeChange(contentWidth, contentHeight) {
+    saveOffset: (offset) => scrollPositions.set(locationKey, { offset, contentKey }),
+    restoreOffset(contentHeight) {
       const offset = pendingOffsetRef.current;
       if (offset <= 0 || contentHeight < offset) return;
       pendingOffsetRef.current = 0;

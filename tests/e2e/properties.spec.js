@@ -49,3 +49,31 @@ test('a failed load offers Retry', async ({ app, page }) => {
   await app.pressControl('Retry');
   await expect(page.getByText('Maison Koenji 302')).toBeVisible();
 });
+
+test('a slow load shows a spinner, and then every property', async ({ app, page }) => {
+  await app.openApp('demo');
+  await page.evaluate(() => (hushgrade.services.storage.behaviour.readDelayMs = 6000));
+  await app.restartApp();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await app.checkScreen('loading');
+  await app.advanceClock(6000);
+  await expect(page.getByText('Maison Koenji 302')).toBeVisible();
+});
+
+test('a crashed screen offers Retry', async ({ app, page }) => {
+  await app.openApp('demo');
+  // The fixture fails on a logged error, and this flow causes one.
+  await page.evaluate(() => {
+    console.error = () => {};
+    const { clock } = hushgrade.services;
+    const { now } = clock;
+    globalThis.repairClock = () => (clock.now = now);
+    clock.now = null;
+  });
+  await app.pressControl('Best score');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await app.checkScreen('crash');
+  await page.evaluate(() => globalThis.repairClock());
+  await app.pressControl('Retry');
+  await expect(page.getByText('Maison Koenji 302')).toBeVisible();
+});

@@ -15,10 +15,10 @@ export function ConfirmDialog({
   onCancel,
 }) {
   return (
-    <Dialog title={title} message={message} onDismiss={onCancel}>
+    <Dialog title={title} message={message} isBusy={isBusy} onDismiss={onCancel}>
       <ErrorNotice message={errorMessage} />
       <Button label={confirmLabel} variant="danger" isBusy={isBusy} onPress={onConfirm} />
-      <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+      <Button label={cancelLabel} variant="secondary" isDisabled={isBusy} onPress={onCancel} />
     </Dialog>
   );
 }

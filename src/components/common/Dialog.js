@@ -1,4 +1,5 @@
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -6,15 +7,21 @@ import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useTheme } from '../../hooks/useTheme';
 import { SIZES } from '../../utils/theme';
 import { AppText } from './AppText';
+import { FadeIn } from './FadeIn';
 
-/** A modal sheet at the bottom of the screen. Render it only while it is open; Back dismisses it. */
-export function Dialog({ title, message, onDismiss, children }) {
+/**
+ * A modal sheet at the bottom of the screen. Render it only while it is open. Back or a tap outside
+ * calls `onDismiss`, except while `isBusy`: a write cannot be cancelled, and its failure must be seen.
+ */
+export function Dialog({ title, message, isBusy = false, onDismiss, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
-  useBackHandler(onDismiss);
-  const scrimStyle = {
-    backgroundColor: colors.scrim,
+  const dismissDialog = () => !isBusy && onDismiss();
+  useBackHandler(dismissDialog);
+  // The keyboard would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
+  const insetStyle = {
     paddingTop: insets.top + SIZES.gap,
     paddingBottom: insets.bottom + SIZES.gap,
   };
@@ -25,31 +32,43 @@ export function Dialog({ title, message, onDismiss, children }) {
       navigationBarTranslucent
       aria-label={title}
       animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={() => onDismiss()}
+      onRequestClose={dismissDialog}
     >
-      <View style={[styles.scrim, scrimStyle]} onAccessibilityEscape={() => onDismiss()}>
-        <ScrollView
-          bounces={false}
-          style={[styles.sheet, { backgroundColor: colors.surface }]}
-          contentContainerStyle={styles.content}
-        >
-          <AppText variant="heading" role="heading">
-            {title}
-          </AppText>
-          {message && (
-            <AppText color="textMuted" style={styles.message}>
-              {message}
+      <View
+        style={[styles.scrim, { backgroundColor: colors.scrim }]}
+        onAccessibilityEscape={dismissDialog}
+      >
+        <FadeIn style={[styles.layout, insetStyle]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={dismissDialog}
+            style={StyleSheet.absoluteFill}
+          />
+          <ScrollView
+            bounces={false}
+            style={[styles.sheet, { backgroundColor: colors.surface }]}
+            contentContainerStyle={styles.content}
+          >
+            <AppText variant="heading" role="heading">
+              {title}
             </AppText>
-          )}
-          {children}
-        </ScrollView>
+            {message && (
+              <AppText color="textMuted" style={styles.message}>
+                {message}
+              </AppText>
+            )}
+            {children}
+          </ScrollView>
+        </FadeIn>
       </View>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  scrim: {
+  scrim: { flex: 1 },
+  layout: {
     flex: 1,
     justifyContent: 'flex-end',
     alignItems: 'center',

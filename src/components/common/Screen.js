@@ -3,7 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useBackHandler } from '../../hooks/useBackHandler';
 import { useNavigation } from '../../hooks/useNavigation';
 import { SIZES } from '../../utils/theme';
 import { AppText } from './AppText';
@@ -13,13 +12,12 @@ import { ScreenBody } from './ScreenBody';
 import { ScreenFrame } from './ScreenFrame';
 
 /**
- * A screen above the tabs. Its header button and Android's Back both call `onBack`, which goes
+ * A screen above the tabs. Its header button and the system's gestures call `onBack`, which goes
  * back by default. `closeLabel` turns the button into a cross. See ScreenBody for other props.
  */
 export function Screen({ title, closeLabel, onBack, headerAction, ...bodyProps }) {
   const { goBack } = useNavigation();
   const leaveScreen = () => (onBack ?? goBack)();
-  useBackHandler(leaveScreen);
   useAnnouncement(title);
   return (
     <ScreenFrame onBack={leaveScreen}>

@@ -1,41 +1,75 @@
+import { useRef } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
+import { RevealFieldContext, useFieldScroll } from '../../hooks/useFieldScroll';
 import { useScrollRestoration } from '../../hooks/useScrollRestoration';
 import { SIZES } from '../../utils/theme';
 import { FadeIn } from './FadeIn';
+import { Toast } from './Toast';
 
 /**
- * The scrolling content and fixed footer of a Screen or TabScreen. With `list` (FlatList props)
- * the content is a virtualised list and `children` are its header.
+ * The scrolling content and fixed `footer` of a Screen or TabScreen. With `list` (FlatList props)
+ * the content is a virtualised list and `children` are its header; without, `stickyHeaderIndices`
+ * goes to the ScrollView. Going back restores the scroll offset, unless `contentKey` has changed.
  */
-export function ScreenBody({ list, footer, children }) {
-  const scrollProps = { ...useScrollRestoration(), keyboardShouldPersistTaps: 'handled' };
+export function ScreenBody({
+  list,
+  stickyHeaderIndices,
+  contentKey,
+  floatingAction,
+  footer,
+  children,
+}) {
+  const scrollRef = useRef(null);
+  const { saveOffset, restoreOffset } = useScrollRestoration(scrollRef, contentKey);
+  const { revealField, updateViewport } = useFieldScroll(scrollRef);
+  const scrollProps = {
+    ref: scrollRef,
+    keyboardShouldPersistTaps: 'handled',
+    scrollEventThrottle: 16,
+    onLayout: ({ nativeEvent }) => updateViewport({ height: nativeEvent.layout.height }),
+    onContentSizeChange: (contentWidth, contentHeight) => restoreOffset(contentHeight),
+    onScroll({ nativeEvent }) {
+      saveOffset(nativeEvent.contentOffset.y);
+      updateViewport({ offset: nativeEvent.contentOffset.y });
+    },
+  };
   return (
-    <>
-      <FadeIn style={styles.body}>
-        {list ? (
-          <FlatList
-            ListHeaderComponent={
-              children ? <View style={styles.listHeader}>{children}</View> : null
-            }
-            initialNumToRender={8}
-            {...scrollProps}
-            {...list}
-            contentContainerStyle={[styles.content, list.contentContainerStyle]}
-          />
-        ) : (
-          <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        )}
-      </FadeIn>
+    <FadeIn style={styles.fill}>
+      <View style={styles.fill}>
+        <RevealFieldContext value={revealField}>
+          {list ? (
+            <FlatList
+              ListHeaderComponent={
+                children ? <View style={styles.listHeader}>{children}</View> : null
+              }
+              initialNumToRender={8}
+              {...scrollProps}
+              {...list}
+              contentContainerStyle={[styles.content, list.contentContainerStyle]}
+            />
+          ) : (
+            <ScrollView
+              {...scrollProps}
+              stickyHeaderIndices={stickyHeaderIndices}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+        </RevealFieldContext>
+        <View style={styles.overlay}>
+          <Toast />
+          {floatingAction}
+        </View>
+      </View>
       {footer && <View style={styles.footer}>{footer}</View>}
-    </>
+    </FadeIn>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1 },
+  fill: { flex: 1 },
   content: {
     flexGrow: 1,
     gap: SIZES.gap,
@@ -44,6 +78,14 @@ const styles = StyleSheet.create({
     paddingBottom: SIZES.gap,
   },
   listHeader: { gap: SIZES.gap },
+  overlay: {
+    position: 'absolute',
+    left: SIZES.screenMargin,
+    right: SIZES.screenMargin,
+    bottom: SIZES.gap,
+    gap: SIZES.gap,
+    pointerEvents: 'box-none',
+  },
   footer: {
     gap: 10,
     paddingHorizontal: SIZES.screenMargin,

@@ -6,10 +6,10 @@ import { Row } from './Row';
 import { ScreenBody } from './ScreenBody';
 import { ScreenFrame } from './ScreenFrame';
 
-/** The screen of a tab, with a large title. See ScreenBody for other props. */
-export function TabScreen({ title, headerAction, floatingAction, ...bodyProps }) {
+/** The screen of a tab, with a large title. See ScreenFrame for `onBack` and ScreenBody for other props. */
+export function TabScreen({ title, headerAction, onBack, ...bodyProps }) {
   return (
-    <ScreenFrame hasBottomInset={false}>
+    <ScreenFrame hasBottomInset={false} onBack={onBack}>
       <Row gap={4} isWrapping style={styles.header}>
         <AppText variant="title" role="heading">
           {title}
@@ -17,7 +17,6 @@ export function TabScreen({ title, headerAction, floatingAction, ...bodyProps })
         {headerAction}
       </Row>
       <ScreenBody {...bodyProps} />
-      {floatingAction}
     </ScreenFrame>
   );
 }

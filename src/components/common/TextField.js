@@ -1,16 +1,29 @@
-import { useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { RevealFieldContext } from '../../hooks/useFieldScroll';
 import { useTheme } from '../../hooks/useTheme';
 import { FONT_FAMILIES, SIZES } from '../../utils/theme';
 import { AppText } from './AppText';
 
-/** A labelled input with its error beside it. Other props go to the TextInput. */
+/**
+ * A labelled input with its error beside it, scrolled into view while it has the focus or an
+ * error. Other props go to the TextInput.
+ */
 export function TextField({ label, isOptional = false, errorMessage, ...inputProps }) {
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const revealField = useContext(RevealFieldContext);
+  const fieldRef = useRef(null);
   useAnnouncement(errorMessage);
+
+  useEffect(() => {
+    if (!isFocused && !errorMessage) return undefined;
+    revealField(fieldRef.current);
+    return () => revealField(null);
+  }, [errorMessage, isFocused, revealField]);
+
   const restingBorderColor = isFocused ? colors.accent : colors.border;
   const colorStyle = {
     color: colors.text,
@@ -18,7 +31,7 @@ export function TextField({ label, isOptional = false, errorMessage, ...inputPro
     borderColor: errorMessage ? colors.danger : restingBorderColor,
   };
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} collapsable={false} style={styles.field}>
       <AppText variant="captionStrong" aria-hidden>
         {label}
         {isOptional && (
@@ -29,6 +42,7 @@ export function TextField({ label, isOptional = false, errorMessage, ...inputPro
       </AppText>
       <TextInput
         aria-label={label}
+        accessibilityHint={errorMessage ?? (isOptional ? 'Optional' : undefined)}
         maxFontSizeMultiplier={2}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.textMuted}

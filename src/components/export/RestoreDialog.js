@@ -48,13 +48,8 @@ export function RestoreDialog({ preview, onClose }) {
     showToast('Backup restored');
   }
 
-  // A write that has started cannot be cancelled, and its failure must be seen.
-  function dismissDialog() {
-    if (!isSaving) onClose();
-  }
-
   return (
-    <Dialog {...describeRestore(preview)} onDismiss={dismissDialog}>
+    <Dialog {...describeRestore(preview)} isBusy={isSaving} onDismiss={onClose}>
       {merge.hasAdditions && <AdditionList merge={merge} />}
       {conflicts && <Notice tone="warning" icon={Info} {...conflicts} />}
       <ErrorNotice message={errorMessage} />

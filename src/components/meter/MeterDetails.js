@@ -1,6 +1,5 @@
 import X from 'lucide-react-native/icons/x';
 
-import { useBackHandler } from '../../hooks/useBackHandler';
 import { useMeterReading } from '../../hooks/useMeter';
 import { describeStatistics, getDetailStatistics } from '../../utils/wording/meter';
 import { CaptureNotice } from '../common/CaptureNotice';
@@ -34,10 +33,10 @@ function DetailStatistics({ meter }) {
 }
 
 export function MeterDetails({ meter, onClose }) {
-  useBackHandler(onClose);
   return (
     <TabScreen
       title="Details"
+      onBack={onClose}
       headerAction={<IconButton label="Close details" icon={X} onPress={onClose} />}
       footer={<MeterControls meter={meter} />}
     >

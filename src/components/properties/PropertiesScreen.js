@@ -79,6 +79,7 @@ export function PropertiesScreen() {
           onPress={() => pushRoute('/compare')}
         />
       }
+      contentKey={summaries.length}
       list={{
         data: sortedSummaries,
         keyExtractor: ({ property }) => property.id,
@@ -102,9 +103,7 @@ export function PropertiesScreen() {
 const styles = StyleSheet.create({
   list: { paddingBottom: SIZES.buttonHeight + 40 },
   floatingButton: {
-    position: 'absolute',
-    right: SIZES.screenMargin,
-    bottom: 16,
+    alignSelf: 'flex-end',
     boxShadow: '0 6px 18px rgba(6, 32, 28, 0.28)',
   },
 });

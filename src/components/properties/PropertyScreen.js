@@ -68,6 +68,7 @@ export function PropertyScreen() {
             onPress={() => pushRoute(`/properties/${property.id}/edit`)}
           />
         }
+        contentKey={diagnoses.length}
         list={list}
         footer={
           <Button

@@ -88,6 +88,7 @@ export function PeriodHoursDialog({ onClose }) {
     <Dialog
       title="Day and night"
       message={`The meter counts up to ${NOISE_LIMITS.day.quietMaxDb} dB as quiet by day, and up to ${NOISE_LIMITS.night.quietMaxDb} dB at night.`}
+      isBusy={isSaving}
       onDismiss={onClose}
     >
       {/* The sheet grows upwards, so a notice here never moves the steppers under a thumb. */}
@@ -109,7 +110,7 @@ export function PeriodHoursDialog({ onClose }) {
       <View style={styles.actions}>
         <ErrorNotice message={errorMessage} />
         <ButtonRow>
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
+          <Button label="Cancel" variant="secondary" isDisabled={isSaving} onPress={onClose} />
           <Button label="Save" isDisabled={areHoursEqual} isBusy={isSaving} onPress={saveHours} />
         </ButtonRow>
       </View>
