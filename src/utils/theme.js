@@ -89,6 +89,7 @@ export const SIZES = {
   screenMargin: 20,
   gap: 12,
   cardPadding: 16,
+  tablePadding: 10,
   cardRadius: 20,
   buttonHeight: 54,
   touchTarget: 44,

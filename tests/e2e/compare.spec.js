@@ -24,6 +24,16 @@ test('four names stay whole on the narrowest phone', async ({ app, page }) => {
   await expect(page.getByText(/^グランドメゾン.*南東角部屋）$/).first()).toBeVisible();
 });
 
+test('the column names stay on screen while the rows scroll', async ({ app, page }) => {
+  await app.openApp('demo');
+  await app.pressControl('Compare');
+  for (const name of [/^Maison/, /^Park/, /^Midori/]) await app.pressControl(name);
+  await app.pressControl('Compare these 3');
+  await page.getByText(/^A tick marks/).scrollIntoViewIfNeeded();
+  await expect(page.getByText('Park Heights 201', { exact: true }).first()).toBeInViewport();
+  await app.checkScreen('compare-scrolled');
+});
+
 test('one diagnosis is not enough to compare', async ({ app, page }) => {
   await app.openApp();
   await app.runDiagnosis([]);

@@ -25,7 +25,7 @@ function DiagnosisOption({ diagnosis, isSelected, isDisabled, onToggle }) {
   return (
     <Card
       role="checkbox"
-      label={`${property.name}, ${detail}`}
+      label={[property.name, detail, grade && `grade ${grade}`].filter(Boolean).join(', ')}
       aria-checked={isSelected}
       isDisabled={isDisabled}
       color={isSelected ? 'accentMuted' : 'surface'}
