@@ -60,14 +60,14 @@ describe('interruption', () => {
     await openFirstStep();
     await measureStep();
     await measureStep('Retry');
-    expect(screen.getByText('Measured')).toBeOnTheScreen();
+    expect(screen.getByText('dB measured')).toBeOnTheScreen();
   });
 
   test('going inactive does not stop a step', async () => {
     const app = await startFirstStep();
     await app.setAppState('inactive');
     await advanceClock(10000);
-    expect(screen.getByText('Measured')).toBeOnTheScreen();
+    expect(screen.getByText('dB measured')).toBeOnTheScreen();
   });
 
   test('a microphone that never starts releases the lock', async () => {
@@ -146,6 +146,6 @@ describe('permission', () => {
       return 'granted';
     };
     await measureStep();
-    expect(screen.getByText('Measured')).toBeOnTheScreen();
+    expect(screen.getByText('dB measured')).toBeOnTheScreen();
   });
 });

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createDiagnosisFlow } from '../support/diagnosisFlow';
-import { advanceClock, pressControl, renderApp, typeText } from '../support/renderApp';
+import { advanceClock, pressControl, renderApp, runAction, typeText } from '../support/renderApp';
 
 const { openFirstStep, measureStep, skipSteps, runDiagnosis } = createDiagnosisFlow({
   pressControl,
@@ -63,6 +65,40 @@ describe('guided diagnosis', () => {
     await pressControl('Save changes');
     expect(app.getStoredRecords().diagnoses).toMatchObject([{ status: 'complete', grade: 'B' }]);
   });
+
+  test('a measured step survives Cancel and "Keep going"', async () => {
+    await renderApp();
+    await openFirstStep();
+    await measureStep();
+    await pressControl('Cancel diagnosis');
+    await pressControl('Keep going');
+    expect(screen.getByText('dB measured')).toBeOnTheScreen();
+  });
+
+  test('Back asks before it discards the reading of a redone step', async () => {
+    const app = await renderApp();
+    await runDiagnosis([]);
+    await pressControl('Measure: Clap');
+    await measureStep();
+    await app.pressBack();
+    expect(screen.getByText('Discard this reading?')).toBeOnTheScreen();
+  });
+
+  if (Platform.OS === 'ios') {
+    test('a swipe from the left edge acts as Back, unless it is short', async () => {
+      const swipe = (translationX) =>
+        runAction(() =>
+          fireGestureHandler(getByGestureTestId('edge-swipe-back'), [{ translationX }]),
+        );
+      await renderApp();
+      await pressControl('New diagnosis');
+      await typeText('Property name', 'Flat 3');
+      await swipe(30);
+      expect(screen.queryByText('Discard what you typed?')).toBeNull();
+      await swipe(90);
+      expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+    });
+  }
 
   test('Back on an unsaved result asks before discarding it', async () => {
     const app = await renderApp();

@@ -1,3 +1,6 @@
+import { STORAGE_KEY } from '../../src/utils/store/persistEngine';
+import { serializeRecords } from '../../src/utils/store/storedFormat';
+import { createOversizedRecords } from '../support/exportFixtures';
 import { expect, test } from './fixtures';
 
 test('a fresh install shows the empty state', async ({ app, page }) => {
@@ -100,6 +103,19 @@ test('a failed save keeps the result on screen', async ({ app, page }) => {
   await app.checkScreen('result-save-failed');
 });
 
+test('a full store refuses the save and keeps the result', async ({ app, page }) => {
+  await app.openApp();
+  await page.evaluate(
+    ([key, text]) => hushgrade.services.storage.setItem(key, text),
+    [STORAGE_KEY, serializeRecords(createOversizedRecords())],
+  );
+  await app.restartApp();
+  await app.runDiagnosis(['centre', 'neighbour']);
+  await app.pressControl('Save');
+  await expect(page.getByText(/storage is full/)).toBeVisible();
+  await app.checkScreen('result-storage-full');
+});
+
 test('leaving an unsaved result asks first', async ({ app, page }) => {
   await app.openApp('thin-wall');
   await app.runDiagnosis();
@@ -107,4 +123,38 @@ test('leaving an unsaved result asks first', async ({ app, page }) => {
   await app.pressControl('Close');
   await expect(page.getByText('Save this diagnosis?')).toBeVisible();
   await app.checkScreen('result-leave');
+});
+
+test('a redone step asks before its reading is lost, and returns to the same place', async ({
+  app,
+  page,
+}) => {
+  await app.openApp('demo');
+  await app.pressControl(/^Maison Koenji 302/);
+  await app.pressControl(/out of 100/);
+  // A browser reports the end of a scroll 100 ms late, so the press is held until then.
+  await page.getByRole('button', { name: 'Redo: By the window' }).click({ delay: 200 });
+  await app.checkScreen('step-redo');
+  await app.measureStep();
+  await app.pressBack();
+  await app.checkScreen('step-redo-discard');
+  await app.pressControl('Discard reading');
+  await expect(page.getByRole('button', { name: 'Redo: By the window' })).toBeInViewport();
+});
+
+test('a focused field stays in view when the keyboard takes its space', async ({ app, page }) => {
+  await app.openApp('demo');
+  await app.pressControl('New diagnosis');
+  const notesField = page.getByRole('textbox', { name: 'Notes' });
+  await notesField.focus();
+  await page.setViewportSize({ width: 390, height: 400 });
+  await expect(notesField).toBeInViewport({ ratio: 1 });
+});
+
+test('a double tap on Skip skips one step', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'no-preference' });
+  await app.openApp();
+  await app.openFirstStep();
+  await page.getByRole('button', { name: 'Skip' }).dblclick();
+  await expect(page.getByText('Step 2 of 5')).toBeVisible();
 });

@@ -4,7 +4,7 @@ import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { classifyReverb } from '../../utils/acoustics/reverbClass';
 import { classifyWall } from '../../utils/acoustics/wallClass';
-import { formatRt60, REVERB_CLASS_LABELS, WALL_CLASS_LABELS } from '../../utils/wording/diagnosis';
+import { formatRt60, WALL_CLASS_LABELS } from '../../utils/wording/diagnosis';
 import { formatNumber } from '../../utils/wording/format';
 import { LineChart } from '../charts/LineChart';
 import { Card } from '../common/Card';
@@ -18,11 +18,13 @@ const LEVEL_AXIS = {
   ticks: [0, -20, -40].map((value) => ({ value, label: formatNumber(value) })),
 };
 
+const ECHO_TITLES = { dead: 'Hardly any echo', normal: 'Normal echo', live: 'A strong echo' };
+
 function describeResult(stepId, result) {
   if (stepId === 'knock') {
     return {
       icon: BrickWall,
-      title: `${WALL_CLASS_LABELS[classifyWall(result)]} wall`,
+      title: `Sounds like a ${WALL_CLASS_LABELS[classifyWall(result)].toLowerCase()} wall`,
       detail: `The knock faded in ${Math.round(result.decayMs)} ms.`,
     };
   }
@@ -32,7 +34,7 @@ function describeResult(stepId, result) {
   });
   return {
     icon: Waves,
-    title: `${REVERB_CLASS_LABELS[classifyReverb(result.rt60Sec)]} echo`,
+    title: ECHO_TITLES[classifyReverb(result.rt60Sec)],
     detail: `A sound lingers here for ${durationText.toLowerCase()}.`,
   };
 }

@@ -2,7 +2,7 @@ import Scan from 'lucide-react-native/icons/scan';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useDiagnosis } from '../../hooks/useDiagnosis';
 import { useDraftSaving } from '../../hooks/useDraftSaving';
@@ -27,7 +27,11 @@ import { FindingCards } from './FindingCards';
 import { ScoreGauge } from './ScoreGauge';
 import { StepList } from './StepList';
 
+// With less room than this at normal text size, the headline moves under the gauge.
+const MIN_HEADLINE_WIDTH = 130;
+
 export function ResultScreen() {
+  const { fontScale } = useWindowDimensions();
   const diagnosis = useDiagnosis();
   const { goBack, pushRoute } = useNavigation();
   const saving = useDraftSaving(diagnosis);
@@ -55,12 +59,17 @@ export function ResultScreen() {
       title={diagnosis.property.name}
       closeLabel={hasSavedVersion ? undefined : 'Close'}
       onBack={isSaved ? goBack : () => setOpenDialog('leave')}
+      contentKey={diagnosis.score}
       headerAction={<ShareReportButton diagnoses={[diagnosis]} />}
       footer={!isSaved && openDialog !== 'leave' && saveControls}
     >
       <Row gap={16} isWrapping>
         <ScoreGauge score={diagnosis.score} grade={diagnosis.grade} />
-        <AppText variant="heading" role="heading" style={styles.headline}>
+        <AppText
+          variant="heading"
+          role="heading"
+          style={[styles.headline, { flexBasis: MIN_HEADLINE_WIDTH * fontScale }]}
+        >
           {getHeadline(diagnosis)}
         </AppText>
       </Row>
@@ -105,10 +114,11 @@ export function ResultScreen() {
         />
       )}
 
-      {openDialog === 'leave' && (
+      {openDialog === 'leave' && !isSaved && (
         <Dialog
           title={hasSavedVersion ? 'Save your changes?' : 'Save this diagnosis?'}
           message="What you have just measured will be lost if you leave without saving."
+          isBusy={saving.isSaving}
           onDismiss={closeDialog}
         >
           {saveControls}
@@ -118,7 +128,12 @@ export function ResultScreen() {
             isDisabled={saving.isSaving}
             onPress={saving.discardDraft}
           />
-          <Button label="Stay here" variant="secondary" onPress={closeDialog} />
+          <Button
+            label="Stay here"
+            variant="secondary"
+            isDisabled={saving.isSaving}
+            onPress={closeDialog}
+          />
         </Dialog>
       )}
       {openDialog === 'delete' && (
@@ -134,5 +149,5 @@ export function ResultScreen() {
 }
 
 const styles = StyleSheet.create({
-  headline: { flexGrow: 1, flexBasis: 130 },
+  headline: { flexGrow: 1 },
 });

@@ -1,5 +1,6 @@
 import Building from 'lucide-react-native/icons/building-complex';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { useLocation } from 'react-router-native';
 
@@ -43,6 +44,8 @@ export function SetupScreen() {
     .map(({ id, name }) => ({ value: id, label: name }));
 
   async function startDiagnosis(target) {
+    // The keyboard would hide the notice of a denied permission.
+    Keyboard.dismiss();
     const isGranted = await permission.requestPermission();
     if (!isGranted || !canNavigate()) return;
     replaceRoute(`/diagnoses/${dispatch(startDraft(target))}/prepare`);

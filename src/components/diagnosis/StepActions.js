@@ -3,10 +3,15 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 
 import { Button, ButtonRow } from '../common/Button';
 
-/** The footer of a step: the actions that fit the `phase` of useDiagnosisStep. */
-export function StepActions({ step, acceptLabel, onAccept, onSkip }) {
+/**
+ * The footer of a step: the actions that fit the `phase` of useDiagnosisStep. Skipping a redone
+ * step keeps its earlier value, so it reads "Cancel" and never "not measured".
+ */
+export function StepActions({ step, isRedo, acceptLabel, onAccept, onSkip }) {
   const { phase, canMarkUnmeasured, startTry, answerDisturbance } = step;
-  const skipButton = <Button label="Skip" variant="secondary" onPress={onSkip} />;
+  const skipButton = (
+    <Button label={isRedo ? 'Cancel' : 'Skip'} variant="secondary" onPress={onSkip} />
+  );
   const renderRetryButton = (variant) => (
     <Button label="Retry" icon={RotateCcw} variant={variant} onPress={startTry} />
   );
@@ -52,7 +57,7 @@ export function StepActions({ step, acceptLabel, onAccept, onSkip }) {
     default:
       return (
         <ButtonRow>
-          {canMarkUnmeasured ? (
+          {canMarkUnmeasured && !isRedo ? (
             <Button label="Mark as not measured" variant="secondary" onPress={onSkip} />
           ) : (
             skipButton

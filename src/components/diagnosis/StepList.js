@@ -1,6 +1,7 @@
 import { STEP_IDS } from '../../utils/diagnosisSteps';
 import { formatRt60, POSITION_LABELS } from '../../utils/wording/diagnosis';
 import { formatDb } from '../../utils/wording/format';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { SectionHeading } from '../common/Headings';
 import { ListCard, ListRow } from '../common/ListRow';
@@ -19,6 +20,10 @@ export function StepList({ diagnosis, onRedoStep }) {
   return (
     <>
       <SectionHeading title="Readings" />
+      <AppText variant="caption" color="textMuted">
+        Each place is compared with the room centre. If the noise has changed since, redo the centre
+        too.
+      </AppText>
       <ListCard>
         {STEP_IDS.map((stepId) => {
           const valueText = describeStepValue(diagnosis, stepId);

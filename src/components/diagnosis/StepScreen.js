@@ -5,9 +5,10 @@ import { useLocation, useParams } from 'react-router-native';
 import { useDiagnosis } from '../../hooks/useDiagnosis';
 import { useDiagnosisStep } from '../../hooks/useDiagnosisStep';
 import { useNavigation } from '../../hooks/useNavigation';
-import { REQUIRED_STEP_COUNT, STEP_IDS } from '../../utils/diagnosisSteps';
+import { REQUIRED_STEP_COUNT, STEP_IDS, STEPS } from '../../utils/diagnosisSteps';
 import { recordStepResult } from '../../utils/store/diagnosisActions';
 import { STEP_TEXTS } from '../../utils/wording/diagnosisSteps';
+import { ConfirmDialog } from '../common/ConfirmDialog';
 import { PageHeading } from '../common/Headings';
 import { RoomDrawing } from '../common/RoomDrawing';
 import { Screen } from '../common/Screen';
@@ -16,8 +17,8 @@ import { CancelDiagnosisDialog } from './CancelDiagnosisDialog';
 import { StepActions } from './StepActions';
 import { StepStatus } from './StepStatus';
 
-function getTitle({ stepIndex, isRedo }) {
-  if (isRedo) return 'Measure again';
+function getTitle({ stepIndex, isRedo, diagnosis }) {
+  if (isRedo) return diagnosis.property.name;
   return stepIndex < REQUIRED_STEP_COUNT
     ? `Step ${stepIndex + 1} of ${REQUIRED_STEP_COUNT}`
     : 'Optional step';
@@ -32,7 +33,12 @@ function Step({ stepId, isRedo }) {
   const stepIndex = STEP_IDS.indexOf(stepId);
   const nextStepId = STEP_IDS[stepIndex + 1];
   const { title, instruction } = STEP_TEXTS[stepId];
-  const isBeforeResult = step.phase === 'ready' || step.phase === 'running';
+  const hasResult = step.phase === 'measured' || step.phase === 'disturbed';
+  // The instruction stays while there is a ring, so that the ring does not move when it completes.
+  const hasRing =
+    ['ready', 'running'].includes(step.phase) ||
+    (step.phase === 'measured' && !STEPS[stepId].isImpulse);
+  const closeDialog = () => setIsConfirmingCancel(false);
 
   function leaveStep() {
     if (isRedo) goBack();
@@ -51,12 +57,13 @@ function Step({ stepId, isRedo }) {
 
   return (
     <Screen
-      title={getTitle({ stepIndex, isRedo })}
+      title={getTitle({ stepIndex, isRedo, diagnosis })}
       closeLabel={isRedo ? undefined : 'Cancel diagnosis'}
-      onBack={isRedo ? goBack : askToCancel}
+      onBack={isRedo && !hasResult ? goBack : askToCancel}
       footer={
         <StepActions
           step={step}
+          isRedo={isRedo}
           acceptLabel={isRedo || !nextStepId ? 'See result' : 'Next'}
           onAccept={acceptResult}
           onSkip={leaveStep}
@@ -70,10 +77,20 @@ function Step({ stepId, isRedo }) {
           isStepComplete={step.phase === 'measured'}
         />
       )}
-      <PageHeading title={title} message={isBeforeResult ? instruction : undefined} />
+      <PageHeading title={title} message={hasRing ? instruction : undefined} />
       <RoomDrawing stepId={stepId} />
       <StepStatus stepId={stepId} step={step} />
-      {isConfirmingCancel && <CancelDiagnosisDialog onClose={() => setIsConfirmingCancel(false)} />}
+      {isConfirmingCancel && !isRedo && <CancelDiagnosisDialog onClose={closeDialog} />}
+      {isConfirmingCancel && isRedo && (
+        <ConfirmDialog
+          title="Discard this reading?"
+          message="The result will stay as it was."
+          confirmLabel="Discard reading"
+          cancelLabel="Stay here"
+          onConfirm={goBack}
+          onCancel={closeDialog}
+        />
+      )}
     </Screen>
   );
 }

@@ -7,12 +7,13 @@ import { useSelector } from 'react-redux';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLiveState } from '../../hooks/useCapture';
+import { useDiagnosis } from '../../hooks/useDiagnosis';
 import { useRingSize } from '../../hooks/useRingSize';
 import { STEPS } from '../../utils/diagnosisSteps';
-import { MICROPHONE_FLOOR_DB } from '../../utils/dsp/constants';
 import { selectSettings } from '../../utils/store/selectors';
 import {
   describeHeardKnock,
+  describeMeasuredLevel,
   describeStepFailure,
   STEP_TEXTS,
 } from '../../utils/wording/diagnosisSteps';
@@ -53,22 +54,26 @@ function RingLayout({ ring, children }) {
   );
 }
 
-function MeasuredLevel({ laeqDb, ringSize }) {
+function MeasuredLevel({ stepId, laeqDb, ringSize }) {
+  const { readings } = useDiagnosis();
   const { calibrationOffsetDb } = useSelector(selectSettings);
   const valueText = formatNumber(laeqDb + calibrationOffsetDb, 1);
   const label = `Measured ${valueText} decibels`;
-  useAnnouncement(label);
+  const badge = describeMeasuredLevel({ stepId, laeqDb, readings, calibrationOffsetDb });
+  useAnnouncement(`${label}. ${badge.label}`);
   return (
     <RingLayout
       ring={
-        <ValueRing label={label} progress={1} valueText={valueText} caption="dB" size={ringSize} />
+        <ValueRing
+          label={label}
+          progress={1}
+          valueText={valueText}
+          caption="dB measured"
+          size={ringSize}
+        />
       }
     >
-      <Badge
-        tone="success"
-        icon={Check}
-        label={laeqDb < MICROPHONE_FLOOR_DB ? 'As quiet as a phone can hear' : 'Measured'}
-      />
+      <Badge {...badge} />
     </RingLayout>
   );
 }
@@ -106,7 +111,7 @@ export function StepStatus({ stepId, step }) {
       return isImpulse ? (
         <DecayCard stepId={stepId} result={result} />
       ) : (
-        <MeasuredLevel laeqDb={result.laeqDb} ringSize={ringSize} />
+        <MeasuredLevel stepId={stepId} laeqDb={result.laeqDb} ringSize={ringSize} />
       );
     case 'disturbed':
       return (

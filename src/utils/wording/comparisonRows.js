@@ -3,7 +3,7 @@ import { GRADES, REVERB_SCORES, WALL_SCORES } from '../acoustics/score';
 import { findLoudSurfaces, POSITIONS } from '../acoustics/weakPoint';
 import { MICROPHONE_FLOOR_DB } from '../dsp/constants';
 import {
-  hasWeakPointReadings,
+  isWeakPointMeasured,
   POSITION_LABELS,
   REVERB_CLASS_LABELS,
   WALL_CLASS_LABELS,
@@ -58,7 +58,7 @@ function createWallTestRow(surface) {
 }
 
 function getWeakPointValue(diagnosis) {
-  if (!hasWeakPointReadings(diagnosis)) return null;
+  if (!isWeakPointMeasured(diagnosis)) return null;
   const [loudest] = findLoudSurfaces(diagnosis.readings);
   if (!loudest) return { text: 'None', rank: 0 };
   const excessDb = Math.round(loudest.excessDb);

@@ -1,4 +1,5 @@
 import { getScoreRange } from '../acoustics/diagnosis';
+import { isKnockNearRoomEcho } from '../acoustics/wallClass';
 import { getExcessDb, POSITIONS, SURFACE_POSITIONS } from '../acoustics/weakPoint';
 import { formatDateTime, formatDb, formatList, formatSignedDb } from './format';
 import { getLevelDifferenceHeadline } from './levelDifference';
@@ -39,6 +40,8 @@ const WALL_CLASS_DETAILS = {
   unmeasured: 'No clear knock',
 };
 
+const REVERB_CLASS_HINTS = { dead: 'muffled', live: 'echoey' };
+
 const POSITION_SERIES = {
   centre: { label: 'Centre', color: 'seriesCentre', dashPattern: [1, 5] },
   window: { label: 'Window', color: 'seriesWindow' },
@@ -57,30 +60,34 @@ export function getHeadline(diagnosis) {
 
   const entry = weakPoint === 'wall' ? 'through the wall' : `at the ${weakPoint}`;
   if (wallClass === 'unmeasured') {
-    return weakPoint === 'unknown'
+    if (weakPoint !== 'unknown') return `Noise gets in ${entry}`;
+    return isWeakPointMeasured(diagnosis)
       ? 'No clear weak point, but the wall is untested'
-      : `Noise gets in ${entry}`;
+      : 'The wall and the window are still untested';
   }
-  const wallPhrase = WALL_PHRASES[wallClass];
   const isThin = wallClass === 'light';
+  // Sound that came through the wall confirms a knock that the room's echo puts in doubt.
+  const isDoubtful = weakPoint !== 'wall' && isKnockNearRoomEcho(diagnosis);
+  const wallPhrase = isDoubtful ? 'The wall may be thin' : WALL_PHRASES[wallClass];
   if (weakPoint === 'unknown') {
-    return isThin
-      ? 'Thin wall: expect to hear the neighbours'
-      : `${wallPhrase}, and no clear weak point`;
+    if (isThin) return isDoubtful ? wallPhrase : 'Thin wall: expect to hear the neighbours';
+    return isWeakPointMeasured(diagnosis)
+      ? `${wallPhrase}, and no clear weak point`
+      : `${wallPhrase}, but the window is untested`;
   }
   return `${wallPhrase}, ${isThin ? 'and' : 'but'} noise gets in ${weakPoint === 'wall' ? 'through it' : entry}`;
 }
 
-/** Tells whether the centre and at least one surface were measured, so a weak point could show. */
-export function hasWeakPointReadings({ readings }) {
-  return Object.values(SURFACE_POSITIONS).some(
-    (position) => getExcessDb(readings, position) !== null,
+/** Tells whether a weak point was found, or ruled out at both the window and the wall. */
+export function isWeakPointMeasured({ weakPoint, readings }) {
+  return (
+    weakPoint !== 'unknown' || Boolean(readings.centre && readings.window && readings.neighbour)
   );
 }
 
 function describeWeakPoint(diagnosis) {
   const { weakPoint, readings } = diagnosis;
-  if (!hasWeakPointReadings(diagnosis))
+  if (!isWeakPointMeasured(diagnosis))
     return { valueText: 'Unmeasured', detail: 'Readings missing' };
   const detail =
     weakPoint === 'unknown'
@@ -108,17 +115,24 @@ export function getFindings(diagnosis) {
       id: 'reverb',
       label: 'Echo',
       valueText: REVERB_CLASS_LABELS[reverbClass],
-      detail: rt60Sec === null ? 'No clear clap' : formatRt60(diagnosis),
+      detail:
+        rt60Sec === null
+          ? 'No clear clap'
+          : [formatRt60(diagnosis), REVERB_CLASS_HINTS[reverbClass]].filter(Boolean).join(', '),
     },
   ];
 }
 
 /** Returns the short tags of a diagnosis in a list. */
-export function getSummaryTags({ status, wallClass, weakPoint }) {
+export function getSummaryTags(diagnosis) {
+  const { status, wallClass, weakPoint } = diagnosis;
   if (status === 'draft') return ['Unfinished'];
+  const noWeakPointTag = isWeakPointMeasured(diagnosis)
+    ? 'No clear weak point'
+    : 'Window unmeasured';
   return [
     wallClass === 'unmeasured' ? 'Wall unmeasured' : `${WALL_CLASS_LABELS[wallClass]} wall`,
-    weakPoint === 'unknown' ? 'No clear weak point' : `Weak point: ${weakPoint}`,
+    weakPoint === 'unknown' ? noWeakPointTag : `Weak point: ${weakPoint}`,
   ];
 }
 

@@ -6,7 +6,8 @@ import { buildDiagnosisViews } from '../store/diagnosisViews';
 import { EMPTY_RECORDS } from '../store/records';
 import { getAgentQuestions } from './agentQuestions';
 import { buildComparison } from './comparison';
-import { describeScoreRange, getHeadline } from './diagnosis';
+import { describeScoreRange, getHeadline, getSummaryTags } from './diagnosis';
+import { describeMeasuredLevel } from './diagnosisSteps';
 import { getEvidence } from './evidence';
 
 function createDiagnosis(room, name = 'Flat', options = {}) {
@@ -17,6 +18,10 @@ function createDiagnosis(room, name = 'Flat', options = {}) {
 
 function withLevel(room, position, levelDb) {
   return { ...room, positions: { ...room.positions, [position]: { levelDb, spectrum: 'room' } } };
+}
+
+function withoutWindow({ readings, ...diagnosis }) {
+  return { ...diagnosis, readings: { centre: readings.centre, neighbour: readings.neighbour } };
 }
 
 function withWallTest(diagnosis, differenceDb, isLowerBound = false) {
@@ -41,6 +46,30 @@ describe('result', () => {
     expect(getHeadline(withWallTest(createDiagnosis(CONCRETE_ROOM), 25))).toBe(
       'The wall test found a thin wall',
     );
+  });
+
+  test('a skipped window is never called free of weak points', () => {
+    const diagnosis = withoutWindow(createDiagnosis(CONCRETE_ROOM));
+    expect(getHeadline(diagnosis)).toBe('Solid wall, but the window is untested');
+    expect(getSummaryTags(diagnosis)).toContain('Window unmeasured');
+  });
+
+  test('a knock that may have measured the echo does not declare a thin wall', () => {
+    const { knock, wallClass, rt60Sec } = createDiagnosis(THIN_WALL_ROOM);
+    expect(getHeadline({ ...createDiagnosis(CONCRETE_ROOM), knock, wallClass, rt60Sec })).toBe(
+      'The wall may be thin',
+    );
+  });
+
+  test.each([
+    ['centre', 38, 'About as loud as a quiet office'],
+    ['window', 46, '8 dB louder than the centre'],
+    ['window', 39.9, 'About the same as the centre'],
+    ['door', 35, 'Quieter than the centre'],
+  ])('a reading at the %s of a raw %d dB is "%s"', (stepId, laeqDb, expectedLabel) => {
+    const readings = { centre: { laeqDb: 38 } };
+    const { label } = describeMeasuredLevel({ stepId, laeqDb, readings, calibrationOffsetDb: 10 });
+    expect(label.replace(/\s/g, ' ')).toBe(expectedLabel);
   });
 
   test('a quiet neighbour leaves the grade resting on the knock and the clap', () => {
@@ -104,6 +133,13 @@ describe('comparison', () => {
   test('an unmeasured value never wins', () => {
     const unknocked = createDiagnosis({ ...CONCRETE_ROOM, knock: null });
     expect(getBestFlags(compare(unknocked, thin, concrete), 'Wall')).toEqual([false, false, true]);
+  });
+
+  test('a skipped window never wins the weak point row', () => {
+    expect(getBestFlags(compare(withoutWindow(concrete), thin), 'Weak point')).toEqual([
+      false,
+      false,
+    ]);
   });
 
   test('a lower bound does not lose to a higher measured wall test', () => {

@@ -1,4 +1,9 @@
+import { roundDb } from '../acoustics/decibels';
+import { getExcessDb, MIN_EXCESS_DB } from '../acoustics/weakPoint';
+import { MICROPHONE_FLOOR_DB } from '../dsp/constants';
 import { POSITION_LABELS } from './diagnosis';
+import { formatDb } from './format';
+import { describeLoudness } from './meter';
 
 const POSITION_HINT = 'Listening. Please stay quiet.';
 
@@ -63,7 +68,8 @@ const KNOCK_FAILURES = {
   },
   tooSoft: {
     title: 'Too soft',
-    message: 'Knock more firmly, right beside the phone, so that it can hear the sound fade.',
+    message:
+      'The knocks did not stand out from the room’s noise. Wait for quiet, then knock more firmly, right beside the phone.',
   },
   clipped: {
     title: 'Too hard for the microphone',
@@ -82,15 +88,18 @@ const KNOCK_FAILURES = {
 
 const CLAP_FAILURES = {
   noClap: { title: 'No clap heard', message: 'Clap once, loudly, a step or two from the phone.' },
-  tooSoft: { title: 'Too soft', message: 'Clap harder, so that the phone can hear the echo fade.' },
+  tooSoft: {
+    title: 'Too soft',
+    message: 'The clap did not stand out from the room’s noise. Wait for quiet, then clap harder.',
+  },
   gated: GATED_FAILURE,
   truncated: {
     title: 'The clap came too late',
     message: 'Clap as soon as the ring starts to fill.',
   },
   multipleClaps: {
-    title: 'More than one clap',
-    message: 'Clap just once, then keep still until the ring stops.',
+    title: 'A second sound hid the echo',
+    message: 'Clap just once, then keep still and silent until the ring stops.',
   },
   unclearDecay: {
     title: 'The echo was unclear',
@@ -103,6 +112,23 @@ export function describeStepFailure(stepId, errorCode) {
   if (stepId === 'knock') return KNOCK_FAILURES[errorCode] ?? KNOCK_FAILURES.unclearDecay;
   if (stepId === 'clap') return CLAP_FAILURES[errorCode] ?? CLAP_FAILURES.unclearDecay;
   return POSITION_FAILURES[errorCode] ?? POSITION_FAILURES.tooDisturbed;
+}
+
+/** Returns the `{ label, tone }` that says what the raw `laeqDb` at `stepId` means beside `readings`. */
+export function describeMeasuredLevel({ stepId, laeqDb, readings, calibrationOffsetDb }) {
+  if (stepId === 'centre' || !readings.centre) {
+    const isAtMicrophoneFloor = laeqDb < MICROPHONE_FLOOR_DB;
+    const label = describeLoudness({ levelDb: laeqDb + calibrationOffsetDb, isAtMicrophoneFloor });
+    return { label, tone: 'accent' };
+  }
+  const excessDb = getExcessDb({ ...readings, [stepId]: { laeqDb: roundDb(laeqDb) } }, stepId);
+  return excessDb >= MIN_EXCESS_DB
+    ? { label: `${formatDb(excessDb)} louder than the centre`, tone: 'warning' }
+    : {
+        label:
+          excessDb > -MIN_EXCESS_DB ? 'About the same as the centre' : 'Quieter than the centre',
+        tone: 'accent',
+      };
 }
 
 /** Returns the live label of one heard knock. */

@@ -50,8 +50,8 @@ export function getEvidence(diagnosis) {
       : 'Any wall gets this grade when nobody is making noise.';
   return {
     title: isAtFloor
-      ? 'It was quieter next door than a phone can hear.'
-      : 'It was quiet next door.',
+      ? 'Nothing from next door was loud enough for a phone to hear.'
+      : 'Nothing stood out from next door.',
     message: `${basis} ${advice}`,
   };
 }

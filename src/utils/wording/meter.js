@@ -65,10 +65,10 @@ function formatMaximum(levelDb, wasOverloaded) {
   return wasOverloaded ? 'Over' : formatLevel(levelDb);
 }
 
-function getComparison({ headlineDb, isHeadlineOverloaded, isAtMicrophoneFloor }) {
-  if (isHeadlineOverloaded) return 'Some of it was too loud to measure';
+/** Compares the displayed `levelDb` with an everyday sound. */
+export function describeLoudness({ levelDb, isAtMicrophoneFloor }) {
   if (isAtMicrophoneFloor) return 'About as quiet as a phone can hear';
-  return EVERYDAY_SOUNDS.find(({ maxDb }) => headlineDb < maxDb).text;
+  return EVERYDAY_SOUNDS.find(({ maxDb }) => levelDb < maxDb).text;
 }
 
 /** Returns the gauge's `{ valueText, unitText, badge, message }` for getMeterReading's `reading`. */
@@ -77,7 +77,7 @@ export function getHeadline(reading, { period, isRunning }) {
     const message = isRunning ? 'Listening…' : 'Press Start to see how loud it is';
     return { valueText: UNKNOWN_TEXT, unitText: 'dB(A)', badge: null, message };
   }
-  const { headlineDb, isHeadlineOverloaded, elapsedSec } = reading;
+  const { headlineDb, isHeadlineOverloaded, isAtMicrophoneFloor, elapsedSec } = reading;
   const overloadBadge = { label: 'Overload', tone: 'danger' };
   if (isRunning && isHeadlineOverloaded) {
     const message = 'Too loud for this microphone';
@@ -89,7 +89,9 @@ export function getHeadline(reading, { period, isRunning }) {
     badge: isHeadlineOverloaded
       ? overloadBadge
       : NOISE_CLASS_BADGES[classifyNoiseLevel(headlineDb, period)],
-    message: getComparison(reading),
+    message: isHeadlineOverloaded
+      ? 'Some of it was too loud to measure'
+      : describeLoudness({ levelDb: headlineDb, isAtMicrophoneFloor }),
   };
 }
 
