@@ -12,9 +12,9 @@ const SLIT_LENGTH_M = 0.4;
 const SLIT_EXCESS_RANGE_DB = [6, 12];
 const SLIT_SPECTRA = ['hiss', 'pink', 'traffic'];
 const DIFFUSE_LEVEL_RANGE_DB = [35, 50];
-const CAR_INTERVAL_SEC = 30;
+const MEAN_CAR_INTERVAL_SEC = 30;
 // From before the start until after the longest sweep.
-const CAR_COUNT = 16;
+const TRAFFIC_RANGE_SEC = [-30, 600];
 // A car at 40 km/h on a road 8 to 22 m away.
 const CAR_HALF_WIDTH_RANGE_SEC = [0.7, 2];
 const MAX_SLIT_DISTANCE_M = 0.25;
@@ -33,12 +33,15 @@ function createSlit(random) {
   };
 }
 
-/** One car passes at a random moment of each interval, so some come close together. */
+/** Arrivals are a Poisson process: the intervals between cars are exponentially distributed. */
 function createCars(random) {
-  return Array.from({ length: CAR_COUNT }, (_, index) => ({
-    peakSec: (index - 1 + random.getUniform()) * CAR_INTERVAL_SEC,
-    halfWidthSec: random.getUniform(...CAR_HALF_WIDTH_RANGE_SEC),
-  }));
+  const [startSec, endSec] = TRAFFIC_RANGE_SEC;
+  const getIntervalSec = () => -MEAN_CAR_INTERVAL_SEC * Math.log(1 - random.getUniform());
+  const cars = [];
+  for (let peakSec = startSec + getIntervalSec(); peakSec < endSec; peakSec += getIntervalSec()) {
+    cars.push({ peakSec, halfWidthSec: random.getUniform(...CAR_HALF_WIDTH_RANGE_SEC) });
+  }
+  return cars;
 }
 
 /** The slit is horizontal or vertical, so its nearest point is found axis by axis. */
