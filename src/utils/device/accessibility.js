@@ -8,7 +8,9 @@ export function createAccessibility() {
   AccessibilityInfo.isReduceMotionEnabled().then(reducedMotionStore.setValue);
   AccessibilityInfo.addEventListener('reduceMotionChanged', reducedMotionStore.setValue);
   return {
-    announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+    // Without `queue`, VoiceOver cuts a toast short for the title of the screen behind it.
+    announce: (message) =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
     isMotionReduced: reducedMotionStore.getValue,
     subscribeToReducedMotion: reducedMotionStore.subscribe,
   };

@@ -19,3 +19,11 @@ test('reduced motion starts from the system setting', async () => {
   await settingPromise;
   expect(accessibility.isMotionReduced()).toBe(true);
 });
+
+test('an announcement waits for the current speech', () => {
+  createAccessibility().announce('Diagnosis saved');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Diagnosis saved',
+    { queue: true },
+  );
+});
