@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppRegistry, AppState } from 'react-native';
+import { AccessibilityInfo, AppRegistry, AppState } from 'react-native';
 
 import { createToneSource } from '../../dev/signals/tone';
 import { STORAGE_KEY } from '../../src/utils/store/persistEngine';
@@ -37,6 +37,8 @@ async function startMeter() {
 beforeAll(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'performance'] });
   AppState.currentState = 'active';
+  // A screen takes no touch while it fades in.
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
   await AsyncStorage.setItem(STORAGE_KEY, serializeRecords(records));
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   require('../../index');
