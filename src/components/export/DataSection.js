@@ -8,8 +8,8 @@ import { useRestore } from '../../hooks/useRestore';
 import { createBackupFile, createCsvFile } from '../../utils/export/exportFiles';
 import { selectRecords, selectSavedDiagnoses } from '../../utils/store/selectors';
 import { formatCount } from '../../utils/wording/format';
+import { BusyIndicator } from '../common/BusyIndicator';
 import { ListCard, ListRow } from '../common/ListRow';
-import { BusyIndicator } from './BusyIndicator';
 import { FailureDialog, ShareFailureDialog } from './FailureDialog';
 import { RestoreDialog } from './RestoreDialog';
 

@@ -7,8 +7,8 @@ import { useFileShare } from '../../hooks/useFileShare';
 import { createReportFile } from '../../utils/export/exportFiles';
 import { selectSettings } from '../../utils/store/selectors';
 import { SIZES } from '../../utils/theme';
+import { BusyIndicator } from '../common/BusyIndicator';
 import { IconButton } from '../common/IconButton';
-import { BusyIndicator } from './BusyIndicator';
 import { ShareFailureDialog } from './FailureDialog';
 import { ShareNotesDialog } from './ShareNotesDialog';
 

@@ -2,13 +2,13 @@ import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
 import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
 import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
 import { useFonts } from 'expo-font';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useTheme } from '../../hooks/useTheme';
 import { loadRecords } from '../../utils/store/persistence';
 import { selectLoadErrorCode, selectLoadStatus } from '../../utils/store/selectors';
 import { LOAD_ERROR_MESSAGES } from '../../utils/wording/storage';
+import { BusyIndicator } from '../common/BusyIndicator';
 import { FailureScreen } from './FailureScreen';
 
 const FONT_ASSETS = { Manrope_500Medium, Manrope_700Bold, Manrope_800ExtraBold };
@@ -16,21 +16,13 @@ const FONT_ASSETS = { Manrope_500Medium, Manrope_700Bold, Manrope_800ExtraBold }
 /** Renders its children once the fonts and the stored records have loaded. */
 export function LoadGate({ children }) {
   const dispatch = useDispatch();
-  const { colors } = useTheme();
   const loadStatus = useSelector(selectLoadStatus);
   const loadErrorCode = useSelector(selectLoadErrorCode);
   // After a font error the app continues in the system font.
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
 
   if (loadStatus === 'loading' || !(areFontsLoaded || fontError)) {
-    return (
-      <ActivityIndicator
-        aria-label="Loading"
-        size="large"
-        color={colors.accent}
-        style={styles.spinner}
-      />
-    );
+    return <BusyIndicator label="Loading" size="large" style={styles.spinner} />;
   }
   if (loadStatus === 'failed') {
     return (
