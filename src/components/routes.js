@@ -12,6 +12,7 @@ import { MeterScreen } from './meter/MeterScreen';
 import { EditPropertyScreen } from './properties/EditPropertyScreen';
 import { PropertiesScreen } from './properties/PropertiesScreen';
 import { PropertyScreen } from './properties/PropertyScreen';
+import { StorageCleanupScreen } from './properties/StorageCleanupScreen';
 import { SETTINGS_ROUTES } from './settings/routes';
 import { SettingsScreen } from './settings/SettingsScreen';
 import { TabLayout } from './shell/TabLayout';
@@ -45,6 +46,7 @@ export const ROUTES = [
           { index: true, Component: ResultScreen },
           { path: 'prepare', Component: PrepareScreen },
           { path: 'steps/:stepId', Component: StepScreen },
+          { path: 'make-room', Component: StorageCleanupScreen },
           ...SIMULATOR_ROUTES,
           ...SOUND_MAP_ROUTES,
           ...LEVEL_DIFFERENCE_ROUTES,

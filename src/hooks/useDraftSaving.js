@@ -11,7 +11,7 @@ export function useDraftSaving(diagnosis) {
   const dispatch = useDispatch();
   const { goBack } = useNavigation();
   const showToast = useToast();
-  const { runSave, isSaving, errorMessage } = useSave();
+  const { runSave, isSaving, errorMessage, errorCode } = useSave();
 
   async function saveDiagnosis({ shouldLeave }) {
     if (!(await runSave(saveDraft()))) return;
@@ -25,5 +25,11 @@ export function useDraftSaving(diagnosis) {
     if (diagnosis.hasSavedVersion) goBack();
   }
 
-  return { isSaving, errorMessage, saveDiagnosis, discardDraft };
+  return {
+    isSaving,
+    errorMessage,
+    isStorageFull: errorCode === 'storageFull',
+    saveDiagnosis,
+    discardDraft,
+  };
 }

@@ -5,8 +5,8 @@ import { getSaveErrorMessage } from '../utils/wording/storage';
 
 /**
  * Runs a thunk that writes to storage. `runSave(thunk)` resolves to true once the write has
- * succeeded. It resolves to false after a failure, which sets `errorMessage`, and for a second
- * call while one is running.
+ * succeeded. It resolves to false after a failure, which sets `errorMessage` and `errorCode`, and
+ * for a second call while one is running.
  */
 export function useSave() {
   const dispatch = useDispatch();
@@ -23,7 +23,11 @@ export function useSave() {
         setState({ isSaving: false, errorMessage: null });
         return true;
       } catch (error) {
-        setState({ isSaving: false, errorMessage: getSaveErrorMessage(error) });
+        setState({
+          isSaving: false,
+          errorMessage: getSaveErrorMessage(error),
+          errorCode: error.code,
+        });
         return false;
       } finally {
         isSavingRef.current = false;

@@ -85,6 +85,9 @@ export const TEXT_STYLES = {
   captionStrong: { fontFamily: FONT_FAMILIES.bold, fontSize: 13, lineHeight: 18 },
 };
 
+// From this system font scale on, a layout gives up its columns or extras to make room for text.
+export const LARGE_FONT_SCALE = 1.3;
+
 export const SIZES = {
   screenMargin: 20,
   gap: 12,

@@ -1,7 +1,29 @@
-import { STORAGE_KEY } from '../../src/utils/store/persistEngine';
+import { createPropertyRecord } from '../../src/utils/store/draft';
+import {
+  getUtf8ByteCount,
+  MAX_STORED_BYTE_COUNT,
+  STORAGE_KEY,
+} from '../../src/utils/store/persistEngine';
 import { serializeRecords } from '../../src/utils/store/storedFormat';
-import { createOversizedRecords } from '../support/exportFixtures';
+import { EMPTY_RECORDS } from '../../src/utils/store/records';
 import { expect, test } from './fixtures';
+
+/** Returns records that leave less room than one property with full notes takes. */
+function createNearlyFullRecords() {
+  const createRecords = (propertyCount) => ({
+    ...EMPTY_RECORDS,
+    properties: Array.from({ length: propertyCount }, () =>
+      createPropertyRecord(
+        { name: 'Old viewing', roomLabel: '', notes: 'x'.repeat(500) },
+        '2026-05-01T10:00:00.000Z',
+      ),
+    ),
+  });
+  const getByteCount = (propertyCount) =>
+    getUtf8ByteCount(serializeRecords(createRecords(propertyCount)));
+  const propertyByteCount = getByteCount(2) - getByteCount(1);
+  return createRecords(Math.floor((MAX_STORED_BYTE_COUNT - getByteCount(0)) / propertyByteCount));
+}
 
 test('a fresh install shows the empty state', async ({ app, page }) => {
   await app.openApp();
@@ -103,17 +125,29 @@ test('a failed save keeps the result on screen', async ({ app, page }) => {
   await app.checkScreen('result-save-failed');
 });
 
-test('a full store refuses the save and keeps the result', async ({ app, page }) => {
+test('a full store keeps the result until a deletion makes room', async ({ app, page }) => {
   await app.openApp();
   await page.evaluate(
     ([key, text]) => hushgrade.services.storage.setItem(key, text),
-    [STORAGE_KEY, serializeRecords(createOversizedRecords())],
+    [STORAGE_KEY, serializeRecords(createNearlyFullRecords())],
   );
   await app.restartApp();
   await app.runDiagnosis(['centre', 'neighbour']);
   await app.pressControl('Save');
   await expect(page.getByText(/storage is full/)).toBeVisible();
   await app.checkScreen('result-storage-full');
+  await app.pressControl('Make room');
+  await app.checkScreen('make-room');
+  for (let deletionCount = 0; deletionCount < 2; deletionCount++) {
+    await page
+      .getByRole('button', { name: /^Delete / })
+      .first()
+      .click();
+    await app.pressControl('Delete');
+  }
+  await app.pressControl('Back to the result');
+  await app.pressControl('Save');
+  await expect(page.getByText('Diagnosis saved')).toBeVisible();
 });
 
 test('leaving an unsaved result asks first', async ({ app, page }) => {

@@ -152,5 +152,5 @@ export function RoomDrawing({ stepId = 'centre', height }) {
 
 const styles = StyleSheet.create({
   frame: { alignSelf: 'stretch' },
-  flexible: { flexGrow: 1, minHeight: 96, maxHeight: 250 },
+  flexible: { flexGrow: 1, minHeight: 72, maxHeight: 250 },
 });

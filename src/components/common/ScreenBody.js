@@ -63,7 +63,16 @@ export function ScreenBody({
           {floatingAction}
         </View>
       </View>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <ScrollView
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.footerFrame}
+          contentContainerStyle={styles.footer}
+        >
+          {footer}
+        </ScrollView>
+      )}
     </FadeIn>
   );
 }
@@ -86,6 +95,8 @@ const styles = StyleSheet.create({
     gap: SIZES.gap,
     pointerEvents: 'box-none',
   },
+  // Large text on a small phone can make a footer taller than the screen, so it scrolls past this.
+  footerFrame: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
   footer: {
     gap: 10,
     paddingHorizontal: SIZES.screenMargin,

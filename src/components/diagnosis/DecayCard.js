@@ -25,7 +25,7 @@ function describeResult(stepId, result) {
     return {
       icon: BrickWall,
       title: `Sounds like a ${WALL_CLASS_LABELS[classifyWall(result)].toLowerCase()} wall`,
-      detail: `The knock faded in ${Math.round(result.decayMs)} ms.`,
+      detail: `The knock faded in ${Math.round(result.decayMs)}\u00a0ms.`,
     };
   }
   const durationText = formatRt60({

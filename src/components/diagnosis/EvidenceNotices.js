@@ -16,27 +16,35 @@ function getEvidenceAction({ diagnosis, onRedoStep, onRunWallTest }) {
   return { label: 'Test the wall', onPress: onRunWallTest };
 }
 
-/** What the grade rests on, what is missing from it, and the step that would help most. */
+function getCautionAction(cautionId, { diagnosis, onRedoStep }) {
+  if (cautionId === 'roomEcho')
+    return { label: 'Knock again, closer', onPress: () => onRedoStep('knock') };
+  if (cautionId !== 'scoreRange') return null;
+  const stepId = diagnosis.wallClass === 'unmeasured' ? 'knock' : 'clap';
+  return { label: `Measure the ${stepId}`, onPress: () => onRedoStep(stepId) };
+}
+
+function ActionNotice({ action, ...noticeProps }) {
+  return (
+    <Notice {...noticeProps}>{action && <Button variant="raised" isCompact {...action} />}</Notice>
+  );
+}
+
+/** The reasons to doubt the grade, then what it rests on, each with the step that would help most. */
 export function EvidenceNotices(props) {
-  const { diagnosis, onRedoStep } = props;
-  const action = getEvidenceAction(props);
+  const { diagnosis } = props;
   return (
     <>
-      <Notice icon={Info} {...getEvidence(diagnosis)}>
-        {action && <Button variant="raised" isCompact {...action} />}
-      </Notice>
-      {getCautions(diagnosis).map(({ id, title, message }) => (
-        <Notice key={id} tone="warning" icon={TriangleAlert} title={title} message={message}>
-          {id === 'roomEcho' && (
-            <Button
-              label="Knock again, closer"
-              variant="raised"
-              isCompact
-              onPress={() => onRedoStep('knock')}
-            />
-          )}
-        </Notice>
+      {getCautions(diagnosis).map(({ id, ...texts }) => (
+        <ActionNotice
+          key={id}
+          tone="warning"
+          icon={TriangleAlert}
+          action={getCautionAction(id, props)}
+          {...texts}
+        />
       ))}
+      <ActionNotice icon={Info} action={getEvidenceAction(props)} {...getEvidence(diagnosis)} />
     </>
   );
 }

@@ -44,6 +44,13 @@ export function ResultScreen() {
   const saveControls = (
     <>
       <ErrorNotice message={saving.errorMessage} />
+      {saving.isStorageFull && (
+        <Button
+          label="Make room"
+          variant="tonal"
+          onPress={() => pushRoute(`/diagnoses/${id}/make-room`)}
+        />
+      )}
       <Button
         label={hasSavedVersion ? 'Save changes' : 'Save'}
         isBusy={saving.isSaving}

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useLocation, useParams } from 'react-router-native';
 
@@ -7,6 +8,7 @@ import { useDiagnosisStep } from '../../hooks/useDiagnosisStep';
 import { useNavigation } from '../../hooks/useNavigation';
 import { REQUIRED_STEP_COUNT, STEP_IDS, STEPS } from '../../utils/diagnosisSteps';
 import { recordStepResult } from '../../utils/store/diagnosisActions';
+import { LARGE_FONT_SCALE } from '../../utils/theme';
 import { STEP_TEXTS } from '../../utils/wording/diagnosisSteps';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { PageHeading } from '../common/Headings';
@@ -28,16 +30,17 @@ function Step({ stepId, isRedo }) {
   const dispatch = useDispatch();
   const diagnosis = useDiagnosis();
   const { goBack, replaceRoute } = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const step = useDiagnosisStep(stepId);
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
   const stepIndex = STEP_IDS.indexOf(stepId);
   const nextStepId = STEP_IDS[stepIndex + 1];
   const { title, instruction } = STEP_TEXTS[stepId];
   const hasResult = step.phase === 'measured' || step.phase === 'disturbed';
-  // The instruction stays while there is a ring, so that the ring does not move when it completes.
   const hasRing =
-    ['ready', 'running'].includes(step.phase) ||
-    (step.phase === 'measured' && !STEPS[stepId].isImpulse);
+    step.phase === 'running' || (step.phase === 'measured' && !STEPS[stepId].isImpulse);
+  // The instruction keeps the ring in place, but in large text it would push it off the screen.
+  const hasInstruction = step.phase === 'ready' || (hasRing && fontScale < LARGE_FONT_SCALE);
   const closeDialog = () => setIsConfirmingCancel(false);
 
   function leaveStep() {
@@ -77,7 +80,7 @@ function Step({ stepId, isRedo }) {
           isStepComplete={step.phase === 'measured'}
         />
       )}
-      <PageHeading title={title} message={hasRing ? instruction : undefined} />
+      <PageHeading title={title} message={hasInstruction ? instruction : undefined} />
       <RoomDrawing stepId={stepId} />
       <StepStatus stepId={stepId} step={step} />
       {isConfirmingCancel && !isRedo && <CancelDiagnosisDialog onClose={closeDialog} />}

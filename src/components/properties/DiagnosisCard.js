@@ -1,5 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
+import { LARGE_FONT_SCALE } from '../../utils/theme';
 import { getSummaryTags } from '../../utils/wording/diagnosis';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
@@ -10,6 +11,7 @@ import { TextPair } from '../common/TextPair';
 
 /** A list entry with the grade, score and tags of `diagnosis`, which may be missing. */
 export function DiagnosisCard({ title, detail, diagnosis, onPress }) {
+  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const { score = null, grade = null } = diagnosis ?? {};
   const tags = diagnosis ? getSummaryTags(diagnosis) : ['No diagnosis yet'];
   const label = [title, detail, grade && `grade ${grade}, ${score} out of 100`, ...tags]
@@ -20,7 +22,7 @@ export function DiagnosisCard({ title, detail, diagnosis, onPress }) {
       <Row>
         <GradeRing score={score} grade={grade} />
         <TextPair title={title} titleVariant="subheading" titleLineCount={3} detail={detail} />
-        {grade && (
+        {grade && !hasLargeText && (
           <AppText variant="heading" maxFontSizeMultiplier={1.2} style={styles.score}>
             {score}
             <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
@@ -30,6 +32,7 @@ export function DiagnosisCard({ title, detail, diagnosis, onPress }) {
         )}
       </Row>
       <Row gap={6} isWrapping>
+        {grade && hasLargeText && <Badge tone="accent" label={`${score} / 100`} />}
         {tags.map((tag) => (
           <Badge key={tag} label={tag} />
         ))}

@@ -6,25 +6,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { useNavigation } from '../../hooks/useNavigation';
 import { usePropertySummary } from '../../hooks/usePropertySummary';
-import { useToast } from '../../hooks/useToast';
-import { deleteProperty } from '../../utils/store/propertyActions';
 import { SIZES } from '../../utils/theme';
 import { formatDate, formatTime } from '../../utils/wording/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
-import { DeleteDialog } from '../common/ConfirmDialog';
 import { GoBack } from '../common/GoBack';
 import { PageHeading, SectionHeading } from '../common/Headings';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { VerificationList } from '../verification/VerificationList';
+import { DeletePropertyDialog } from './DeletePropertyDialog';
 import { DiagnosisCard } from './DiagnosisCard';
 
 export function PropertyScreen() {
   const summary = usePropertySummary();
   const { pushRoute } = useNavigation();
-  const showToast = useToast();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   if (!summary) return <GoBack />;
   const { property, diagnoses } = summary;
@@ -87,13 +84,7 @@ export function PropertyScreen() {
         <SectionHeading title="Diagnoses" />
       </Screen>
       {isConfirmingDelete && (
-        <DeleteDialog
-          title="Delete this property?"
-          message="Its diagnoses, sound maps, wall tests and verifications go too. This cannot be undone."
-          deleteAction={deleteProperty(property.id)}
-          onDeleted={() => showToast('Property deleted')}
-          onClose={() => setIsConfirmingDelete(false)}
-        />
+        <DeletePropertyDialog property={property} onClose={() => setIsConfirmingDelete(false)} />
       )}
     </>
   );

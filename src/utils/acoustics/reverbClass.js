@@ -1,5 +1,5 @@
-const NORMAL_MIN_RT60_SEC = 0.3;
-const NORMAL_MAX_RT60_SEC = 0.7;
+export const NORMAL_MIN_RT60_SEC = 0.3;
+export const NORMAL_MAX_RT60_SEC = 0.7;
 
 /** Returns "dead", "normal", "live" or, where `rt60Sec` is null, "unmeasured". */
 export function classifyReverb(rt60Sec) {

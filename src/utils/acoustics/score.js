@@ -3,7 +3,7 @@ import { roundDb } from './decibels';
 
 export const WALL_SCORES = { heavy: 100, standard: 60, light: 25 };
 export const REVERB_SCORES = { normal: 100, dead: 80, live: 50 };
-const GRADE_MIN_SCORES = { A: 80, B: 65, C: 50, D: 35, E: 0 };
+export const GRADE_MIN_SCORES = { A: 80, B: 65, C: 50, D: 35, E: 0 };
 
 export const GRADES = Object.keys(GRADE_MIN_SCORES);
 

@@ -1,9 +1,12 @@
 import { NOISE_LIMITS } from '../acoustics/noiseLimits';
+import { NORMAL_MAX_RT60_SEC, NORMAL_MIN_RT60_SEC } from '../acoustics/reverbClass';
+import { GRADE_MIN_SCORES } from '../acoustics/score';
 import { HEAVY_MAX_DECAY_MS, STANDARD_MAX_DECAY_MS } from '../acoustics/wallClass';
 import { MIN_EXCESS_DB } from '../acoustics/weakPoint';
 import { MICROPHONE_FLOOR_DB } from '../dsp/constants';
 
 const { day, night } = NOISE_LIMITS;
+const { A, B, C, D } = GRADE_MIN_SCORES;
 
 // How each result is worked out, for About and the report. Each entry is `{ title, text }`.
 export const METHODS = {
@@ -13,7 +16,7 @@ export const METHODS = {
   },
   score: {
     title: 'Score and grade',
-    text: 'Half of the score is how little louder the neighbour wall is than the centre of the room. The knock gives 30% and the echo 20%; if one is not measured, the others share its part. A starts at 80, B at 65, C at 50 and D at 35. A silent neighbour makes any wall look better.',
+    text: `Half of the score compares the neighbour wall with the centre of the room: the louder the wall, the lower it is. The knock gives 30% and the echo 20%; if one is not measured, the others share its part. A starts at ${A}, B at ${B}, C at ${C} and D at ${D}. A silent neighbour makes any wall look better.`,
   },
   weakPoint: {
     title: 'Weak point',
@@ -25,7 +28,7 @@ export const METHODS = {
   },
   reverb: {
     title: 'Echo',
-    text: 'Hushgrade times how a clap fades and works out how long it would take to fall by 60 dB. Under 0.3 seconds is dead, up to 0.7 is normal and longer is live. Furniture shortens the echo of an empty room.',
+    text: `Hushgrade times how a clap fades and works out how long it would take to fall by 60 dB. Under ${NORMAL_MIN_RT60_SEC} seconds is dead, up to ${NORMAL_MAX_RT60_SEC} is normal and longer is live. Furniture shortens the echo of an empty room.`,
   },
   simulator: {
     title: 'What would help',
