@@ -8,7 +8,8 @@ export const RevealFieldContext = createContext(null);
 
 /**
  * Keeps the view last passed to `revealField` visible in the ScrollView in `scrollRef`, also when
- * the keyboard shrinks it. `updateViewport` takes the scroll view's new `offset` or `height`.
+ * the keyboard shrinks it, until the function that it returns is called. `updateViewport`
+ * takes the scroll view's new `offset` or `height`.
  */
 export function useFieldScroll(scrollRef) {
   const fieldRef = useRef(null);
@@ -17,12 +18,14 @@ export function useFieldScroll(scrollRef) {
   const revealField = useCallback(
     (field) => {
       fieldRef.current = field;
-      if (!field) return;
       const scrollView = scrollRef.current;
       field.measureLayout(scrollView.getInnerViewRef(), (left, top, width, height) => {
         const target = { top: top - SIZES.gap, bottom: top + height + SIZES.gap };
         scrollView.scrollTo({ y: getRevealOffset(target, viewportRef.current), animated: false });
       });
+      return () => {
+        if (fieldRef.current === field) fieldRef.current = null;
+      };
     },
     [scrollRef],
   );
@@ -30,7 +33,7 @@ export function useFieldScroll(scrollRef) {
   function updateViewport(change) {
     const hasShrunk = change.height < viewportRef.current.height;
     viewportRef.current = { ...viewportRef.current, ...change };
-    if (hasShrunk) revealField(fieldRef.current);
+    if (hasShrunk && fieldRef.current) revealField(fieldRef.current);
   }
 
   return { revealField, updateViewport };

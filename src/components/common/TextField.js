@@ -20,8 +20,7 @@ export function TextField({ label, isOptional = false, errorMessage, ...inputPro
 
   useEffect(() => {
     if (!isFocused && !errorMessage) return undefined;
-    revealField(fieldRef.current);
-    return () => revealField(null);
+    return revealField(fieldRef.current);
   }, [errorMessage, isFocused, revealField]);
 
   const restingBorderColor = isFocused ? colors.accent : colors.border;
