@@ -1,3 +1,6 @@
+import { roundDb } from '../src/utils/acoustics/decibels';
+import { TEST_SURFACES } from '../src/utils/acoustics/levelDifference';
+import { TONE_BAND_CENTRES_HZ } from '../src/utils/dsp/tonePlan';
 import { getMapRecords } from '../src/utils/soundMap/records';
 import { COLLECTION_NAMES, createRecordId, EMPTY_RECORDS } from '../src/utils/store/records';
 import { PROPERTY_TEXT_LIMITS } from '../src/utils/store/schemas/property';
@@ -7,7 +10,6 @@ import { addSampleVerification } from './scenarios/verification';
 import { createRandom } from './signals/random';
 
 const ROOMS = [CONCRETE_ROOM, STREET_SIDE_ROOM, THIN_WALL_ROOM];
-const SURFACES = ['window', 'wall', 'door'];
 const SPOT_COUNT = 20;
 const HOTSPOT_COUNT = 3;
 const FIRST_CREATED_MS = Date.parse('2027-01-01T00:00:00.000Z');
@@ -18,14 +20,12 @@ function createMapRecords(surface, random) {
     position: [random.getUniform(-1, 1), random.getUniform(-1, 1), 0],
     levelDb: random.getUniform(40, 50),
   }));
-  const hotspots = spots
-    .slice(0, HOTSPOT_COUNT)
-    .map((spot) => ({
-      ...spot,
-      zone: 'bottomRight',
-      excessDb: random.getUniform(3, 9),
-      dominantBand: 'high',
-    }));
+  const hotspots = spots.slice(0, HOTSPOT_COUNT).map((spot) => ({
+    ...spot,
+    zone: 'bottomRight',
+    excessDb: random.getUniform(3, 9),
+    dominantBand: 'high',
+  }));
   return getMapRecords({
     surface,
     mode: 'tracked',
@@ -38,9 +38,9 @@ function createMapRecords(surface, random) {
 }
 
 function createWallTest(surface, createdAt, random) {
-  const bandDifferences = [250, 500, 1000, 2000, 4000].map((centreHz) => ({
+  const bandDifferences = TONE_BAND_CENTRES_HZ.map((centreHz) => ({
     centreHz,
-    differenceDb: Math.round(random.getUniform(300, 600)) / 10,
+    differenceDb: roundDb(random.getUniform(30, 60)),
     isLowerBound: false,
   }));
   return { surface, createdAt, bandDifferences };
@@ -65,12 +65,12 @@ function createFullProperty(index, random) {
       addSampleVerification(records, { diagnosisId, countermeasureId, extraDropDb: 0.7 }),
     measured,
   );
-  const maps = SURFACES.map((surface) => createMapRecords(surface, random));
+  const maps = TEST_SURFACES.map((surface) => createMapRecords(surface, random));
   return {
     ...measured,
     soundMaps: maps.map(({ soundMap }) => addIds(soundMap)),
     hotspots: maps.flatMap(({ hotspots }) => hotspots.map(addIds)),
-    levelDifferenceTests: SURFACES.map((surface) =>
+    levelDifferenceTests: TEST_SURFACES.map((surface) =>
       addIds(createWallTest(surface, createdAt, random)),
     ),
     verifications: verifications.map(addIds),

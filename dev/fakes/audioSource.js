@@ -1,4 +1,4 @@
-import { waitForDelay } from './clock';
+import { throwInjectedFailure, waitForDelay } from './faults';
 import { createFakePermission } from './permission';
 
 const BUFFER_DURATION_MS = 100;
@@ -22,10 +22,7 @@ export function createFakeAudioSource({ clock, createSource, permissionAnswer })
 
   async function start({ onBuffer }) {
     await waitForDelay(clock, behaviour.startDelayMs);
-    if (behaviour.startFailureCount > 0) {
-      behaviour.startFailureCount--;
-      throw new Error('The fake microphone failed to start.');
-    }
+    throwInjectedFailure(behaviour, 'startFailureCount');
     const source = queuedSources.shift() ?? createSource({ sampleRateHz: behaviour.sampleRateHz });
     const stream = { source, dueMs: clock.now() };
 
@@ -49,9 +46,7 @@ export function createFakeAudioSource({ clock, createSource, permissionAnswer })
   // Like the adapter, it closes the stream even when it rejects.
   async function stop() {
     clock.clearTimeout(openStreams.pop()?.timeoutId);
-    if (behaviour.stopFailureCount === 0) return;
-    behaviour.stopFailureCount--;
-    throw new Error('The fake microphone failed to stop.');
+    throwInjectedFailure(behaviour, 'stopFailureCount');
   }
 
   return {

@@ -47,10 +47,3 @@ const MICROTASK_TURN_COUNT = 50;
 async function settlePromises() {
   for (let turnIndex = 0; turnIndex < MICROTASK_TURN_COUNT; turnIndex++) await null;
 }
-
-/** Resolves after `delayMs` on `clock`, or at once for 0. */
-export function waitForDelay(clock, delayMs) {
-  return delayMs > 0
-    ? new Promise((resolve) => clock.setTimeout(resolve, delayMs))
-    : Promise.resolve();
-}

@@ -25,12 +25,11 @@ export function createFakeBackButton() {
 
 export function createFakeAccessibility() {
   const announcements = [];
-  const { getValue, setValue, subscribe } = createValueStore(true);
+
   return {
     announce: (message) => announcements.push(message),
-    isMotionReduced: getValue,
-    subscribeToReducedMotion: subscribe,
-    setMotionReduced: setValue,
+    isMotionReduced: () => true,
+    subscribeToReducedMotion: () => () => {},
     announcements,
   };
 }

@@ -1,6 +1,6 @@
 // Each function returns a list of `{ description, isPassed }`.
 
-const MAX_BUNDLE_BYTES = 4_000_000;
+const MAX_BUNDLE_BYTE_COUNT = 4_000_000;
 const PRODUCTION_ENTRY_PATH = '/index.js';
 const DEVELOPMENT_PATH_PATTERN = /^\/(dev|scripts|tests)\/|^\/src\/.*\.test\.js$/;
 
@@ -52,8 +52,8 @@ function mergePermissions(manifests) {
 export function checkBundle({ platform, sizeBytes, modulePaths }) {
   return [
     checkCondition(
-      `${platform} bundle is ${sizeBytes} bytes; the limit is ${MAX_BUNDLE_BYTES}`,
-      sizeBytes < MAX_BUNDLE_BYTES,
+      `${platform} bundle is ${sizeBytes} bytes; the limit is ${MAX_BUNDLE_BYTE_COUNT}`,
+      sizeBytes < MAX_BUNDLE_BYTE_COUNT,
     ),
     // Guards the next check against a change in the path format of the source map.
     checkCondition(

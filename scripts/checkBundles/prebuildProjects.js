@@ -35,16 +35,16 @@ export async function prebuildProjects(directory) {
   );
   runExpo(['prebuild', '--no-install'], directory);
 
-  const androidPath = (relativePath) => path.join(directory, 'android', relativePath);
+  const getAndroidPath = (relativePath) => path.join(directory, 'android', relativePath);
   const { plist } = await XML.readXMLAsync({
     path: path.join(directory, 'ios/Hushgrade/Info.plist'),
   });
   return {
     android: {
-      mainManifest: await readManifest(androidPath('app/src/main/AndroidManifest.xml')),
-      releaseManifest: await readManifest(androidPath('app/src/release/AndroidManifest.xml')),
+      mainManifest: await readManifest(getAndroidPath('app/src/main/AndroidManifest.xml')),
+      releaseManifest: await readManifest(getAndroidPath('app/src/release/AndroidManifest.xml')),
       libraryManifests: await readLibraryManifests(),
-      gradleProperties: readFileSync(androidPath('gradle.properties'), 'utf8'),
+      gradleProperties: readFileSync(getAndroidPath('gradle.properties'), 'utf8'),
       buildFromSource: readJson(directory, 'package.json').expo.autolinking.android.buildFromSource,
       audioStreamSource: readFileSync(
         getAudioPath('android/src/main/java/expo/modules/audio/AudioStream.kt'),

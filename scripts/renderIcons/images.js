@@ -1,3 +1,6 @@
+import { getArcPoint } from '../../src/utils/charts/arc';
+import { DARK_COLORS, LIGHT_COLORS } from '../../src/utils/theme';
+
 // The mark is the app's score gauge around four level bars that decay to silence.
 
 const CANVAS_SIZE = 1024;
@@ -16,16 +19,14 @@ const OPTICAL_OFFSET_Y = 22;
 // Android shows the central 72 dp of a 108 dp adaptive icon.
 const ADAPTIVE_SCALE = 72 / 108;
 
-const ON_ACCENT_COLORS = { gauge: '#5FD8C5', bars: '#F6F4EF' };
-const LIGHT_COLORS = { gauge: '#0B6B62', bars: '#14211F' };
-const DARK_COLORS = { gauge: '#5FD8C5', bars: '#EEF4F2' };
+const ON_ACCENT_COLORS = { gauge: DARK_COLORS.accent, bars: LIGHT_COLORS.background };
+const ON_LIGHT_COLORS = { gauge: LIGHT_COLORS.accent, bars: LIGHT_COLORS.text };
+const ON_DARK_COLORS = { gauge: DARK_COLORS.accent, bars: DARK_COLORS.text };
 const MONOCHROME_COLORS = { gauge: '#000000', bars: '#000000' };
-const ACCENT_COLOR = '#0B6B62';
 
-// Angles are clockwise from the top.
 function formatGaugePoint(angleDeg) {
-  const angleRad = (angleDeg * Math.PI) / 180;
-  return `${GAUGE_RADIUS * Math.sin(angleRad)} ${-GAUGE_RADIUS * Math.cos(angleRad)}`;
+  const { x, y } = getArcPoint({ centre: 0, radius: GAUGE_RADIUS, angleDeg });
+  return `${x} ${y}`;
 }
 
 function drawGaugeArc({ endDeg, color, opacity }) {
@@ -56,7 +57,7 @@ function drawMark(colors, scale) {
 }
 
 function drawBackground(cornerRadius) {
-  return `<rect width="100%" height="100%" rx="${cornerRadius}" fill="${ACCENT_COLOR}"/>`;
+  return `<rect width="100%" height="100%" rx="${cornerRadius}" fill="${LIGHT_COLORS.accent}"/>`;
 }
 
 function createImage(fileName, shapes, sizePx = CANVAS_SIZE) {
@@ -69,7 +70,7 @@ export const IMAGES = [
   createImage('icon.png', [drawBackground(0), drawMark(ON_ACCENT_COLORS, 1)]),
   createImage('adaptive-icon.png', [drawMark(ON_ACCENT_COLORS, ADAPTIVE_SCALE)]),
   createImage('adaptive-icon-monochrome.png', [drawMark(MONOCHROME_COLORS, ADAPTIVE_SCALE)]),
-  createImage('splash-light.png', [drawMark(LIGHT_COLORS, 1.3)]),
-  createImage('splash-dark.png', [drawMark(DARK_COLORS, 1.3)]),
+  createImage('splash-light.png', [drawMark(ON_LIGHT_COLORS, 1.3)]),
+  createImage('splash-dark.png', [drawMark(ON_DARK_COLORS, 1.3)]),
   createImage('favicon.png', [drawBackground(224), drawMark(ON_ACCENT_COLORS, 1.15)], 96),
 ];

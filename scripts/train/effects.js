@@ -33,8 +33,10 @@ export function resampleLinearly(samples, step) {
   const output = new Float32Array(Math.floor((samples.length - 1) / step));
   for (let index = 0; index < output.length; index++) {
     const position = index * step;
-    const before = Math.floor(position);
-    output[index] = samples[before] + (position - before) * (samples[before + 1] - samples[before]);
+    const lowerIndex = Math.floor(position);
+    output[index] =
+      samples[lowerIndex] +
+      (position - lowerIndex) * (samples[lowerIndex + 1] - samples[lowerIndex]);
   }
   return output;
 }
@@ -47,12 +49,12 @@ export function addReverberation(samples, { sampleRateHz, rt60Sec, wetGain, rand
   const echo = new Float32Array(samples.length);
   for (let combIndex = 0; combIndex < COMB_COUNT; combIndex++) {
     const delaySec = random.getUniform(0.011, 0.047);
-    const delay = Math.round(delaySec * sampleRateHz);
+    const delayLength = Math.round(delaySec * sampleRateHz);
     const feedback = random.pickItem([-1, 1]) * 10 ** ((-3 * delaySec) / rt60Sec);
     const gain = wetGain * Math.sqrt((1 - feedback ** 2) / COMB_COUNT);
-    echo.fill(0, 0, delay);
-    for (let index = delay; index < samples.length; index++) {
-      echo[index] = samples[index - delay] + feedback * echo[index - delay];
+    echo.fill(0, 0, delayLength);
+    for (let index = delayLength; index < samples.length; index++) {
+      echo[index] = samples[index - delayLength] + feedback * echo[index - delayLength];
       output[index] += gain * echo[index];
     }
   }

@@ -6,7 +6,7 @@ test.each([
   ['60 letters between spaces', ` ${'a'.repeat(60)} `, true],
   ['61 letters', 'a'.repeat(61), false],
   ['a full-width space', '\u3000', false],
-])('the validity of a name of %s is right', (_, name, isExpectedValid) => {
+])('validates a name of %s', (_, name, isExpectedValid) => {
   expect(propertyFormSchema.isValidSync({ name })).toBe(isExpectedValid);
 });
 

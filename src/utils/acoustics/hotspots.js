@@ -8,7 +8,7 @@ import { sumLevelsDb } from './decibels';
 
 // With fewer spots, one leak can raise the median that it is compared with.
 export const MIN_SPOT_COUNT = 5;
-const MAX_HOTSPOT_COUNT = 3;
+export const MAX_HOTSPOT_COUNT = 3;
 const HOTSPOT_MIN_EXCESS_DB = 3;
 const MAX_HOLD_DISAGREEMENT_DB = 3;
 // A hold may end this far over the background, in the tail of a passing sound.

@@ -1,11 +1,10 @@
 import * as fc from 'fast-check';
 
+import { TONE_BAND_CENTRES_HZ } from '../dsp/tonePlan';
 import { estimateInsulationGrade, getCurveDifferenceDb, getSurfaceGrade } from './insulationGrade';
 
-const CENTRES_HZ = [250, 500, 1000, 2000, 4000];
-
 function createCurveBands(gradeDb, overrides = {}) {
-  return CENTRES_HZ.map((centreHz) => ({
+  return TONE_BAND_CENTRES_HZ.map((centreHz) => ({
     centreHz,
     differenceDb: getCurveDifferenceDb(gradeDb, centreHz),
     isLowerBound: false,
@@ -39,12 +38,12 @@ describe('estimateInsulationGrade', () => {
   test('never rates a smaller difference higher', () => {
     const getGradeDb = (centreHz, differenceDb) =>
       estimateInsulationGrade(createCurveBands(50, { [centreHz]: { differenceDb } })).gradeDb;
-    const decibels = fc.integer({ min: 0, max: 80 });
+    const levelArbitrary = fc.integer({ min: 0, max: 80 });
     fc.assert(
       fc.property(
-        fc.constantFrom(...CENTRES_HZ),
-        decibels,
-        decibels,
+        fc.constantFrom(...TONE_BAND_CENTRES_HZ),
+        levelArbitrary,
+        levelArbitrary,
         (centreHz, baseDb, gainDb) => {
           expect(getGradeDb(centreHz, baseDb)).toBeLessThanOrEqual(
             getGradeDb(centreHz, baseDb + gainDb),

@@ -3,7 +3,7 @@ const CONFIRMATION_MS = 500;
 /**
  * One restartable timeout that calls `onTimeout(reason)`. Its last CONFIRMATION_MS are a second
  * timer: after a blocked thread, an overdue timer may run before the events that were queued
- * meanwhile, and those must get their turn to restart it.
+ * meanwhile, and those must be able to restart it first.
  */
 export function createWatchdog(clock, onTimeout) {
   let timeoutId = null;

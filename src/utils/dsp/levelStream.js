@@ -6,7 +6,7 @@ import { createWeightingFilter } from './weighting';
 export const BLOCKS_PER_FRAME = 16;
 
 /**
- * The stage that the position and meter analyzers share. It weights the samples and calls back:
+ * The stage that the position, hold and meter analyzers share. It weights samples and calls back:
  * - `onBlock(aEnergy, cEnergy, isClipped)` after every `blockLength` samples;
  * - `onSpectrum(powerSpectrum)`, optional, with the A-weighted spectrum of every frame;
  * - `onSpan({ energy, bandEnergies })` with the A-weighted energy of `frameLength` samples.

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { splitSamples } from '../../../dev/signals/buffers';
 import { createNoiseSource } from '../../../dev/signals/noise';
 import { clipSamples, createBufferSource, mixSources } from '../../../dev/signals/sources';
 import { createSpeechSource } from '../../../dev/signals/speech';
@@ -17,12 +18,6 @@ function runMeter(buffers, options) {
   const meter = createMeterAnalyzer({ sampleRateHz, fullScaleDb: FULL_SCALE_DB, ...options });
   buffers.forEach((buffer) => meter.addSamples(buffer));
   return meter;
-}
-
-function splitSamples(samples, bufferLength) {
-  return Array.from({ length: Math.ceil(samples.length / bufferLength) }, (_, index) =>
-    samples.subarray(index * bufferLength, (index + 1) * bufferLength),
-  );
 }
 
 describe('levels', () => {
@@ -48,12 +43,12 @@ describe('levels', () => {
     const meter = runMeter([readTone({ levelDb: 70, durationSec: 3.5 })]);
     meter.reset();
     meter.addSamples(readTone({ levelDb: 40, durationSec: 3 }));
-    const fortyDb = expect.closeTo(40, 1);
+    const expectedDb = expect.closeTo(40, 1);
     expect(meter.getLiveState()).toMatchObject({
-      minDb: fortyDb,
-      maxDb: fortyDb,
-      laeqDb: fortyDb,
-      lafMaxDb: fortyDb,
+      minDb: expectedDb,
+      maxDb: expectedDb,
+      laeqDb: expectedDb,
+      lafMaxDb: expectedDb,
       elapsedSec: 3,
       isComplete: false,
     });

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { splitSamples } from '../../../dev/signals/buffers';
 import { createNoiseSource } from '../../../dev/signals/noise';
 import { createBufferSource, mixSources } from '../../../dev/signals/sources';
 import { createToneSource } from '../../../dev/signals/tone';
@@ -27,9 +28,7 @@ function analyzeSamples(samples, { bufferLength = samples.length, durationSec } 
     fullScaleDb: FULL_SCALE_DB,
     durationSec,
   });
-  for (let index = 0; index < samples.length; index += bufferLength) {
-    analyzer.addSamples(samples.subarray(index, index + bufferLength));
-  }
+  for (const buffer of splitSamples(samples, bufferLength)) analyzer.addSamples(buffer);
   return analyzer;
 }
 

@@ -11,11 +11,15 @@ const BACKUP_FORMAT = 'hushgrade-backup';
 
 export const MAX_BACKUP_BYTE_COUNT = 5_000_000;
 
+export function getSurfaceKey({ diagnosisId, surface }) {
+  return `${diagnosisId} ${surface}`;
+}
+
 // The fields that are unique within one diagnosis, besides the id.
 const UNIQUE_KEYS = {
   positionReadings: ({ diagnosisId, position }) => `${diagnosisId} ${position}`,
   knockResults: ({ diagnosisId }) => diagnosisId,
-  soundMaps: ({ diagnosisId, surface }) => `${diagnosisId} ${surface}`,
+  soundMaps: getSurfaceKey,
 };
 
 /** The text is not indented, which keeps a full store well under MAX_BACKUP_BYTE_COUNT. */

@@ -3,6 +3,7 @@ import { encodeRecords } from '../store/persistEngine';
 import { COLLECTION_NAMES, DIAGNOSIS_CHILD_COLLECTION_NAMES } from '../store/records';
 import { DEFAULT_SETTINGS } from '../store/schemas/settings';
 import { StorageError } from '../store/storageError';
+import { getSurfaceKey } from './backupFile';
 
 function isDeepEqual(first, second) {
   if (first === second) return true;
@@ -12,10 +13,6 @@ function isDeepEqual(first, second) {
     keys.length === Object.keys(second).length &&
     keys.every((key) => isDeepEqual(first[key], second[key]))
   );
-}
-
-function getSurfaceKey({ diagnosisId, surface }) {
-  return `${diagnosisId} ${surface}`;
 }
 
 /** Returns, by collection, whether a backup's record with an unknown id may join `records`. */

@@ -16,11 +16,11 @@ import { mergeBackup } from './backupMerge';
 
 const RECORDS = createRecords();
 
-const passThroughFile = (records) => parseBackup(serializeBackup(records, TIMESTAMP)).records;
+const serializeAndParse = (records) => parseBackup(serializeBackup(records, TIMESTAMP)).records;
 const editProperty = (fields) =>
   upsertRecord(RECORDS, 'properties', { ...RECORDS.properties[0], ...fields });
 
-function assertForTwoPhones(checkMerge) {
+function assertMergeProperty(checkMerge) {
   fc.assert(
     fc.property(createRecordsArbitrary('here'), createRecordsArbitrary('there'), checkMerge),
     { numRuns: 30 },
@@ -30,14 +30,14 @@ function assertForTwoPhones(checkMerge) {
 test('backup then restore is the identity', () => {
   fc.assert(
     fc.property(createRecordsArbitrary(), (records) => {
-      expect(mergeBackup(EMPTY_RECORDS, passThroughFile(records)).records).toEqual(records);
+      expect(mergeBackup(EMPTY_RECORDS, serializeAndParse(records)).records).toEqual(records);
     }),
     { numRuns: 60 },
   );
 });
 
 test('a second restore adds nothing', () => {
-  assertForTwoPhones((records, backupRecords) => {
+  assertMergeProperty((records, backupRecords) => {
     const merged = mergeBackup(records, backupRecords).records;
     expect(mergeBackup(merged, backupRecords)).toMatchObject({
       records: merged,
@@ -47,7 +47,7 @@ test('a second restore adds nothing', () => {
 });
 
 test('a merge removes and replaces no record', () => {
-  assertForTwoPhones((records, backupRecords) => {
+  assertMergeProperty((records, backupRecords) => {
     const merged = mergeBackup(records, backupRecords).records;
     for (const name of COLLECTION_NAMES) {
       expect(merged[name].slice(0, records[name].length)).toEqual(records[name]);
@@ -56,8 +56,8 @@ test('a merge removes and replaces no record', () => {
 });
 
 test('a merge leaves one record for each measurement, and scores that match their readings', () => {
-  assertForTwoPhones((records, backupRecords) => {
-    expect(() => passThroughFile(mergeBackup(records, backupRecords).records)).not.toThrow();
+  assertMergeProperty((records, backupRecords) => {
+    expect(() => serializeAndParse(mergeBackup(records, backupRecords).records)).not.toThrow();
   });
 });
 

@@ -15,12 +15,12 @@ import { EMPTY_RECORDS } from './records';
 import { selectLoadErrorCode, selectRecords } from './selectors';
 import { parseRecords, serializeRecords } from './storedFormat';
 
-const addFlat = (id) => (records) =>
+const createAddDiagnosisChange = (id) => (records) =>
   addSampleDiagnosis(records, { id, name: id, room: CONCRETE_ROOM });
-const ONE_FLAT = addFlat('flat')(EMPTY_RECORDS);
-const ONE_FLAT_TEXT = serializeRecords(ONE_FLAT);
+const RECORDS = createAddDiagnosisChange('flat')(EMPTY_RECORDS);
+const RECORDS_TEXT = serializeRecords(RECORDS);
 
-async function openStore({ storedText = ONE_FLAT_TEXT, ...behaviour } = {}) {
+async function openStore({ storedText = RECORDS_TEXT, ...behaviour } = {}) {
   const clock = createFakeClock();
   const storage = createFakeStorage({ clock, initialItems: { [STORAGE_KEY]: storedText } });
   Object.assign(storage.behaviour, behaviour);
@@ -37,7 +37,7 @@ async function openStore({ storedText = ONE_FLAT_TEXT, ...behaviour } = {}) {
 
 function createPropertiesOfSize(byteCount) {
   // Each "あ" is three bytes of UTF-8 but one UTF-16 unit.
-  const property = { ...ONE_FLAT.properties[0], notes: 'あ'.repeat(500) };
+  const property = { ...RECORDS.properties[0], notes: 'あ'.repeat(500) };
   const propertyCount = Math.ceil(byteCount / Buffer.byteLength(JSON.stringify(property)));
   return Array.from({ length: propertyCount }, (_, index) => ({
     ...property,
@@ -49,10 +49,10 @@ describe('loading', () => {
   test('a read that takes 6 s loses nothing', async () => {
     const store = await openStore({ readDelayMs: 6000 });
     await store.clock.advanceTime(6000);
-    expect(store.getRecords()).toEqual(ONE_FLAT);
+    expect(store.getRecords()).toEqual(RECORDS);
   });
 
-  test('data stored in format version 1 opens whole', async () => {
+  test('data stored in format version 1 loads unchanged', async () => {
     const { records } = versionOneBackup;
     const store = await openStore({ storedText: JSON.stringify({ version: 1, records }) });
     expect(store.getRecords()).toEqual(records);
@@ -67,30 +67,26 @@ describe('loading', () => {
   test('a retry after a rejected read loads everything', async () => {
     const store = await openStore({ readFailureCount: 1 });
     await store.dispatch(loadRecords());
-    expect(store.getRecords()).toEqual(ONE_FLAT);
+    expect(store.getRecords()).toEqual(RECORDS);
   });
 
   const UNREADABLE_CASES = [
     ['a rejected read', { readFailureCount: 1 }, 'readFailed'],
-    [
-      'JSON cut in half',
-      { storedText: ONE_FLAT_TEXT.slice(0, ONE_FLAT_TEXT.length / 2) },
-      'corrupt',
-    ],
+    ['JSON cut in half', { storedText: RECORDS_TEXT.slice(0, RECORDS_TEXT.length / 2) }, 'corrupt'],
     ['empty text', { storedText: '' }, 'corrupt'],
     [
       'a null level',
-      { storedText: ONE_FLAT_TEXT.replace('"laeqDb":33,', '"laeqDb":null,') },
+      { storedText: RECORDS_TEXT.replace('"laeqDb":33,', '"laeqDb":null,') },
       'corrupt',
     ],
     [
       'an orphan record',
-      { storedText: serializeRecords({ ...ONE_FLAT, properties: [] }) },
+      { storedText: serializeRecords({ ...RECORDS, properties: [] }) },
       'corrupt',
     ],
     [
       'a newer version',
-      { storedText: ONE_FLAT_TEXT.replace('"version":1', '"version":2') },
+      { storedText: RECORDS_TEXT.replace('"version":1', '"version":2') },
       'newerVersion',
     ],
   ];
@@ -102,7 +98,9 @@ describe('loading', () => {
 
   test.each(UNREADABLE_CASES)('after %s nothing can be written', async (_, options) => {
     const store = await openStore(options);
-    await expect(store.dispatch(commitChange(addFlat('other')))).rejects.toMatchObject({
+    await expect(
+      store.dispatch(commitChange(createAddDiagnosisChange('other'))),
+    ).rejects.toMatchObject({
       code: 'writeFailed',
     });
     expect(store.storage.getWriteCount()).toBe(0);
@@ -112,7 +110,7 @@ describe('loading', () => {
 describe('commitChange', () => {
   test('shows a change only once it is written', async () => {
     const store = await openStore({ writeDelayMs: 100 });
-    store.dispatch(commitChange(addFlat('other')));
+    store.dispatch(commitChange(createAddDiagnosisChange('other')));
     await store.clock.advanceTime(99);
     expect(store.getRecords().properties).toHaveLength(1);
     await store.clock.advanceTime(1);
@@ -121,7 +119,7 @@ describe('commitChange', () => {
 
   test('refuses a non-finite level', async () => {
     const store = await openStore();
-    const reading = { ...ONE_FLAT.positionReadings[0], laeqDb: -Infinity };
+    const reading = { ...RECORDS.positionReadings[0], laeqDb: -Infinity };
     const change = store.dispatch(
       commitChange((records) => upsertRecord(records, 'positionReadings', reading)),
     );
@@ -130,7 +128,7 @@ describe('commitChange', () => {
 
   test('refuses to grow past the limit in UTF-8 bytes', async () => {
     const store = await openStore();
-    const properties = [...ONE_FLAT.properties, ...createPropertiesOfSize(MAX_STORED_BYTE_COUNT)];
+    const properties = [...RECORDS.properties, ...createPropertiesOfSize(MAX_STORED_BYTE_COUNT)];
     const change = store.dispatch(commitChange((records) => ({ ...records, properties })));
     await expect(change).rejects.toMatchObject({ code: 'storageFull' });
   });
@@ -151,9 +149,9 @@ describe('commitChange', () => {
     expect(store.storage.getWriteCount()).toBe(1);
   });
 
-  test('keeps the screen equal to storage through any overlapping changes and failures', async () => {
+  test('keeps the confirmed records equal to storage through any overlapping changes and failures', async () => {
     const thunks = [
-      commitChange(addFlat('other')),
+      commitChange(createAddDiagnosisChange('other')),
       commitChange((records) => updateSettings(records, { dayStartHour: 7 })),
       deleteDiagnosis('other'),
       deleteProperty('flat-property'),

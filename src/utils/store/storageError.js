@@ -1,6 +1,7 @@
 /**
- * A failure to load or save. `code` is "readFailed", "corrupt" or "newerVersion" for a load,
- * and "writeFailed" or "storageFull" for a save.
+ * A failure to load, save or restore. `code` is "readFailed", "corrupt" or "newerVersion" for a
+ * load, and "writeFailed" or "storageFull" for a save. A restore adds "tooLarge", "truncated" and
+ * "foreign".
  */
 export class StorageError extends Error {
   constructor(code, message) {

@@ -9,8 +9,8 @@ import {
 } from './series';
 
 const BANDS_PER_OCTAVE = 3;
-// In frames. Slower changes than this are a swell, and faster ones a flutter.
-const SWELL_RADIUS = 4;
+// In frames. The moving mean is an octave's trend, and the remainder its residual.
+const TREND_RADIUS = 4;
 
 /** Appends how each band moves. `bandSeries` and `levels` are zero-mean logarithms per frame. */
 export function appendBandDynamics(bandSeries, levels, features) {
@@ -31,8 +31,8 @@ export function appendBandDynamics(bandSeries, levels, features) {
   for (let band = 0; band < bandSeries.length; band += BANDS_PER_OCTAVE) {
     const octave = splitOctave(bandSeries.slice(band, band + BANDS_PER_OCTAVE));
     appendOctaveFeatures(octave, features);
-    for (const { swell, flutter } of octaves.slice(-2)) {
-      features.push(getCorrelation(swell, octave.swell), getCorrelation(flutter, octave.flutter));
+    for (const { trend, residual } of octaves.slice(-2)) {
+      features.push(getCorrelation(trend, octave.trend), getCorrelation(residual, octave.residual));
     }
     octaves.push(octave);
   }
@@ -43,22 +43,22 @@ function splitOctave([low, middle, high]) {
   for (let index = 0; index < values.length; index++) {
     values[index] = (low[index] + middle[index] + high[index]) / BANDS_PER_OCTAVE;
   }
-  const swell = getMovingMeans(values, SWELL_RADIUS);
-  return { swell, flutter: subtractSeries(values, swell) };
+  const trend = getMovingMeans(values, TREND_RADIUS);
+  return { trend, residual: subtractSeries(values, trend) };
 }
 
-function appendOctaveFeatures({ swell, flutter }, features) {
-  const { length } = flutter;
-  const third = Math.round(length / 3);
-  const flutterSpread = getMoments(flutter).logSpread;
-  const squares = flutter.map((value) => value * value);
+function appendOctaveFeatures({ trend, residual }, features) {
+  const { length } = residual;
+  const thirdLength = Math.round(length / 3);
+  const residualLogSpread = getMoments(residual).logSpread;
+  const squares = residual.map((value) => value * value);
   features.push(
-    getMoments(swell).logSpread,
-    getMoments(subtractSeries(swell, getMovingMeans(swell, 2 * SWELL_RADIUS))).logSpread,
-    getLogChange(swell, 2 * third),
-    flutterSpread,
-    getCorrelation(flutter.subarray(1), flutter.subarray(0, length - 1)),
+    getMoments(trend).logSpread,
+    getMoments(subtractSeries(trend, getMovingMeans(trend, 2 * TREND_RADIUS))).logSpread,
+    getLogChange(trend, 2 * thirdLength),
+    residualLogSpread,
+    getCorrelation(residual.subarray(1), residual.subarray(0, length - 1)),
     // The logarithm of the kurtosis, which is high for drips and clatter.
-    Math.log(sumProducts(squares, squares, 0, length) / length + 1e-8) - 4 * flutterSpread,
+    Math.log(sumProducts(squares, squares, 0, length) / length + 1e-8) - 4 * residualLogSpread,
   );
 }

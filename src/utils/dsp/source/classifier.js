@@ -28,9 +28,9 @@ export function predictProbabilities(model, features) {
   const activations = hiddenSums.map((sum) => Math.max(sum, 0));
   const logits = applyLayer(model.outputLayer, activations);
   const maxLogit = Math.max(...logits);
-  const odds = logits.map((logit) => Math.exp(logit - maxLogit));
-  const oddsSum = sumValues(odds);
-  return odds.map((value) => value / oddsSum);
+  const exponentials = logits.map((logit) => Math.exp(logit - maxLogit));
+  const exponentialSum = sumValues(exponentials);
+  return exponentials.map((value) => value / exponentialSum);
 }
 
 /** Returns the likeliest `label` and its probability as `confidence`. */

@@ -4,7 +4,7 @@ import { getDifferences, getLogChange, getMoments, removeMean, sumProducts } fro
 
 const MIN_BLOCK_ENERGY = 1e-9;
 const MODULATION_FRAME_LENGTH = 512;
-// From the swell of a passing car, through syllables, to the rattle of an engine.
+// From the rise and fall of a passing car, through syllables, to the rattle of an engine.
 const MODULATION_EDGES_HZ = [0.3, 1, 2, 3.5, 6, 10, 18, 32, 60];
 const MIN_MODULATION_POWER = 1e-6;
 

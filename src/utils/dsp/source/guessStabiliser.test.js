@@ -5,7 +5,7 @@ function getGuesses(trafficProbabilities) {
   return trafficProbabilities.map((probability) => updateGuess([probability, 1 - probability]));
 }
 
-test('holds its class while two close classes take turns', () => {
+test('holds its class while two close classes alternate', () => {
   const guesses = getGuesses([0.6, 0.4, 0.6, 0.4, 0.4, 0.6]);
   expect(guesses.map(({ sourceGuess }) => sourceGuess)).toEqual(Array(6).fill('traffic'));
 });

@@ -51,17 +51,17 @@ export function createLongTermSpectrumTracker({ binWidthHz, frameCapacity }) {
     const trend = getMovingMeans(total, getBin(RESONANCE_RADIUS_HZ));
 
     for (let region = 0; region < edgeBins.length - 1; region++) {
-      const select = (values) => values.subarray(edgeBins[region], edgeBins[region + 1]);
+      const selectRegion = (values) => values.subarray(edgeBins[region], edgeBins[region + 1]);
       const getLogSpread = (first, second) => {
-        const differences = subtractSeries(select(first), select(second));
+        const differences = subtractSeries(selectRegion(first), selectRegion(second));
         removeMean(differences);
         return getMoments(differences).logSpread;
       };
       features.push(
-        getMoments(select(tones)).logSpread,
-        Math.log(Math.max(0, getMaximum(select(tones))) + 0.05),
+        getMoments(selectRegion(tones)).logSpread,
+        Math.log(Math.max(0, getMaximum(selectRegion(tones))) + 0.05),
         getLogSpread(smoothTotal, trend),
-        getCorrelation(select(earlyTones), select(lateTones)),
+        getCorrelation(selectRegion(earlyTones), selectRegion(lateTones)),
         getLogSpread(earlyTones, lateTones),
         getLogSpread(early, late),
       );

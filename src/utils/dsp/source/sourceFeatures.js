@@ -1,3 +1,4 @@
+import { sumValues } from '../../statistics';
 import { BLOCKS_PER_FRAME } from '../levelStream';
 import { getFrameLength } from '../octaveBands';
 import { createRingBuffer } from '../ringBuffer';
@@ -134,6 +135,6 @@ function addToTracks(tracks, values) {
 // Weights that sum to 1 and favour the loud frames, since the pauses hold only the room's noise.
 function getAmplitudeWeights(logPowers) {
   const amplitudes = logPowers.map((logPower) => Math.exp(logPower / 2));
-  const sum = amplitudes.reduce((total, amplitude) => total + amplitude, 0);
+  const sum = sumValues(amplitudes);
   return amplitudes.map((amplitude) => amplitude / sum);
 }

@@ -12,7 +12,7 @@ const COLUMN_GAUGE_SIZE = 88;
 const BAND_CHART_SIZE = { width: 316, height: 124 };
 
 // A longer name makes both pages dense.
-const MAX_ROOMY_NAME_LENGTH = 45;
+const MAX_SHORT_NAME_LENGTH = 45;
 
 // A longer verdict, which only long names produce, is set in smaller type.
 const MAX_LARGE_VERDICT_LENGTH = 110;
@@ -79,7 +79,7 @@ export function buildComparisonReport(diagnoses, { calibrationOffsetDb, createdA
   const rooms = columns.map(({ name }, index) =>
     renderRoom(diagnoses[index], name, COLUMN_STYLES[index]),
   );
-  const isDense = columns.some(({ name }) => name.length > MAX_ROOMY_NAME_LENGTH);
+  const isDense = columns.some(({ name }) => name.length > MAX_SHORT_NAME_LENGTH);
   const pages = [
     {
       isDense,

@@ -1,5 +1,7 @@
 import { getCountermeasure } from '../../acoustics/countermeasures';
+import { MAX_HOTSPOT_COUNT } from '../../acoustics/hotspots';
 import { estimateInsulationGrade, getSurfaceGrade } from '../../acoustics/insulationGrade';
+import { TEST_SURFACES } from '../../acoustics/levelDifference';
 import { getVerdict } from '../../acoustics/verification';
 import { TONE_BAND_CENTRES_HZ } from '../../dsp/tonePlan';
 import { getLevelScale, getLevelStyle } from '../../soundMap/levelScale';
@@ -30,7 +32,6 @@ import { drawSurfacePlan } from './drawings';
 import { markup } from './markup';
 
 // Each render function returns null without records. The limits keep all three on one page.
-const MAX_HOTSPOT_COUNT = 3;
 const MAX_VERIFICATION_COUNT = 4;
 
 const PLAN_SIZE = { width: 180, height: 140 };
@@ -94,9 +95,7 @@ function renderWallTestRow(levelDifferenceTests, surface) {
 export function renderWallTests({ levelDifferenceTests }) {
   if (levelDifferenceTests.length === 0) return null;
   const bandHeadings = TONE_BAND_CENTRES_HZ.map((centreHz) => markup`<th>${centreHz} Hz</th>`);
-  const rows = Object.keys(TEST_SURFACE_LABELS).map((surface) =>
-    renderWallTestRow(levelDifferenceTests, surface),
-  );
+  const rows = TEST_SURFACES.map((surface) => renderWallTestRow(levelDifferenceTests, surface));
   return renderSection(
     'Wall tests',
     markup`<table>
