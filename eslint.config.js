@@ -56,6 +56,7 @@ module.exports = defineConfig([
     files: ['index.js', 'src/**'],
     ignores: ['**/*.test.js'],
     rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-restricted-globals': ['error', '__DEV__', 'fetch', 'XMLHttpRequest', 'WebSocket'],
       'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES],
       'no-restricted-imports': ['error', { patterns: [deviceModulePattern] }],
@@ -73,7 +74,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/utils/{dsp,acoustics,geometry,export}/**'],
+    files: ['src/utils/{acoustics,charts,dsp,export,geometry,soundMap,wording}/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: [deviceModulePattern, reactPattern] }],
     },
