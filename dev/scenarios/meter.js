@@ -3,6 +3,7 @@ import { createTrafficEnvelope } from '../signals/passingTraffic';
 import { applyGain, clipSamples, mixSources } from '../signals/sources';
 import { createSpeechSource } from '../signals/speech';
 import { createToneSource } from '../signals/tone';
+import { SILENT_ROOM } from './rooms';
 
 const TRAFFIC_LOOP_SEC = 300;
 const ENGINE_FREQUENCY_HZ = 55;
@@ -79,7 +80,12 @@ function createCalibrationSource(options) {
 export const meterFixtures = {
   scenarios: [
     { id: 'conversation', label: 'Meter: talking', createAmbientSource: createConversationSource },
-    { id: 'silent-room', label: 'Meter: silent room', createAmbientSource: createQuietSource },
+    {
+      id: 'silent-room',
+      label: 'Room too quiet to measure',
+      room: SILENT_ROOM,
+      createAmbientSource: createQuietSource,
+    },
     { id: 'overload', label: 'Meter: overload', createAmbientSource: createOverloadSource },
     { id: 'steady-52', label: 'Meter: steady 52 dB', createAmbientSource: createSteadyFactory(52) },
     { id: 'steady-40', label: 'Meter: steady 40 dB', createAmbientSource: createSteadyFactory(40) },

@@ -33,3 +33,15 @@ export const STREET_SIDE_ROOM = {
     door: { levelDb: 37.5, spectrum: 'room' },
   },
 };
+
+const SILENT_SOUND = { levelDb: 25, spectrum: 'room' };
+
+export const SILENT_ROOM = {
+  ...CONCRETE_ROOM,
+  positions: {
+    centre: SILENT_SOUND,
+    window: SILENT_SOUND,
+    neighbour: SILENT_SOUND,
+    door: SILENT_SOUND,
+  },
+};

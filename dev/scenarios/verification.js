@@ -9,7 +9,7 @@ import { selectRecords } from '../../src/utils/store/selectors';
 import { createNoiseSource } from '../signals/noise';
 import { createTrafficEnvelope } from '../signals/passingTraffic';
 import { applyGain } from '../signals/sources';
-import { CONCRETE_ROOM, STREET_SIDE_ROOM } from './rooms';
+import { STREET_SIDE_ROOM } from './rooms';
 
 // Every After of a steady scenario is this much quieter than its Before.
 const STEADY_DROP_DB = 6;
@@ -67,8 +67,6 @@ const DEMO_VERIFICATIONS = [
   { diagnosisId: 'demo-midori', countermeasureId: 'foam-panels', extraDropDb: 0 },
 ];
 
-const SILENT_SOUND = { levelDb: 25, spectrum: 'room' };
-
 export const verificationFixtures = {
   scenarios: [
     {
@@ -77,16 +75,6 @@ export const verificationFixtures = {
       room: STREET_SIDE_ROOM,
       hasDemoData: true,
       hasPassingTraffic: true,
-    },
-    {
-      id: 'silent-room',
-      label: 'Room too quiet to measure',
-      room: {
-        ...CONCRETE_ROOM,
-        positions: Object.fromEntries(
-          Object.keys(CONCRETE_ROOM.positions).map((position) => [position, SILENT_SOUND]),
-        ),
-      },
     },
   ],
   sourceFactories: { verification: createVerificationSource },
