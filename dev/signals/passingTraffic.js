@@ -17,8 +17,8 @@ export function createTrafficEnvelope({
   backgroundDb = 40,
   halfWidthSec = 1,
 }) {
-  const { getUniform, getGaussian } = createRandom(seed);
-  const getIntervalSec = () => (-Math.log(1 - getUniform()) * 60) / carsPerMinute;
+  const { getUniform, getGaussian, getExponential } = createRandom(seed);
+  const getIntervalSec = () => getExponential(60 / carsPerMinute);
   const cars = [];
   for (
     let peakSec = getIntervalSec() - MARGIN_SEC;

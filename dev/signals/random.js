@@ -13,9 +13,13 @@ export function createRandom(seed) {
     return Math.sqrt(-2 * Math.log(1 - getUniform())) * Math.cos(2 * Math.PI * getUniform());
   }
 
+  function getExponential(mean) {
+    return -mean * Math.log(1 - getUniform());
+  }
+
   function pickItem(items) {
     return items[Math.floor(getUniform(0, items.length))];
   }
 
-  return { getUniform, getGaussian, pickItem };
+  return { getUniform, getGaussian, getExponential, pickItem };
 }

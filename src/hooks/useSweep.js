@@ -4,14 +4,14 @@ import { useStore } from 'react-redux';
 import { ZERO_VECTOR } from '../utils/geometry/vectors';
 import { addSpot, selectMapDraft } from '../utils/soundMap/mapDraft';
 import { createSweepAnalyzer } from '../utils/soundMap/sweepAnalyzer';
-import { useCapture } from './useCapture';
+import { useMapCapture } from './useMapCapture';
 import { useServices } from './useServices';
 
 /** Runs the tracked sweep. `startSweep(position)` takes the spot that the microphone is at. */
-export function useSweep(tracker) {
+export function useSweep(tracker, isDialogOpen) {
   const store = useStore();
   const { haptics } = useServices();
-  const capture = useCapture('soundMap:sweep');
+  const capture = useMapCapture('sweep', isDialogOpen);
   const [isLost, setIsLost] = useState(false);
 
   function storeSpot(spot) {

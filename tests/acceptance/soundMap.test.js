@@ -86,6 +86,19 @@ describe('closing the sound map', () => {
     });
   });
 
+  test('asking before a discard stops the sweep', async () => {
+    const app = await renderSweep(3500);
+    await pressControl('Close');
+    expect(getHeldResources(app)).toMatchObject({ lock: false, microphone: false });
+  });
+
+  test('Back from the introduction returns to the choice of surface', async () => {
+    const app = await renderMap();
+    await pressControl('Next');
+    await app.pressBack();
+    expect(screen.getByText('What will you map?')).toBeOnTheScreen();
+  });
+
   test('a camera error stops the capture, and Close still works', async () => {
     const app = await renderSweep(500);
     await runAction(app.services.cameraSource.emitError);

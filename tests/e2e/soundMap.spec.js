@@ -95,6 +95,19 @@ test('a sweep survives lost tracking, an interruption and a camera error', async
   await expect(page.getByRole('button', { name: 'Open AR map' })).toBeVisible();
 });
 
+test('a failed save keeps a map that replaces an earlier one', async ({ app, flow, page }) => {
+  await app.openApp('demo');
+  await flow.openMap('Maison Koenji 302');
+  await flow.mapGrid('Window');
+  await page.evaluate(() => (hushgrade.services.storage.behaviour.writeFailureCount = 1));
+  await app.pressControl('Replace earlier map');
+  await expect(page.getByText('Could not save; try again')).toBeVisible();
+  await app.checkScreen('map-save-failed');
+  await app.pressControl('Replace earlier map');
+  await app.pressControl('Delete the window map');
+  await app.checkScreen('map-delete');
+});
+
 test('a phone without a gyroscope marks spots through the camera', async ({ app, flow, page }) => {
   await app.openApp('no-gyroscope');
   await flow.openMap();
@@ -108,7 +121,7 @@ test('a phone without a gyroscope marks spots through the camera', async ({ app,
   }
   await app.advanceClock(2000);
   await app.checkScreen('map-mark-compass');
-  await app.pressControl('Finish');
+  await app.pressControl('Next');
   await app.pressControl('Measure');
   await app.advanceClock(1800);
   await app.checkScreen('map-spot-running');
@@ -132,7 +145,7 @@ test('a phone without a compass marks spots by tapping', async ({ app, flow, pag
   }
   await expect(page.getByText('Other · 5 spots')).toBeVisible();
   await app.checkScreen('map-mark-tap');
-  await app.pressControl('Finish');
+  await app.pressControl('Next');
   await flow.measureSpots();
   await expect(page.getByText('Too quiet to map')).toBeVisible();
   await app.checkScreen('map-too-quiet');

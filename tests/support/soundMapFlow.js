@@ -37,7 +37,7 @@ export function createSoundMapFlow({ pressControl, advanceClock, hasControl }) {
   async function mapGrid(surface) {
     await startMap({ surface, mode: 'Tap' });
     await pressControl('Mark a grid of 9');
-    await pressControl('Finish');
+    await pressControl('Next');
     await measureSpots();
   }
 

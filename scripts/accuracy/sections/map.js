@@ -36,7 +36,7 @@ function createSlit(random) {
 /** Arrivals are a Poisson process: the intervals between cars are exponentially distributed. */
 function createCars(random) {
   const [startSec, endSec] = TRAFFIC_RANGE_SEC;
-  const getIntervalSec = () => -MEAN_CAR_INTERVAL_SEC * Math.log(1 - random.getUniform());
+  const getIntervalSec = () => random.getExponential(MEAN_CAR_INTERVAL_SEC);
   const cars = [];
   for (let peakSec = startSec + getIntervalSec(); peakSec < endSec; peakSec += getIntervalSec()) {
     cars.push({ peakSec, halfWidthSec: random.getUniform(...CAR_HALF_WIDTH_RANGE_SEC) });

@@ -21,11 +21,13 @@ export function MapLegend({ map }) {
   const [minText, maxText] = [minDb, maxDb].map((levelDb) =>
     formatDb(levelDb + map.calibrationOffsetDb),
   );
+  // A stored map keeps the pitch of its hotspots only.
+  const hasPitch = [...map.spots, ...map.hotspots].some(({ dominantBand }) => dominantBand);
   return (
     <Row
       accessible
       role="img"
-      aria-label={`Colours run from ${minText} to ${maxText}. Arrows show low, mid or high sound.`}
+      aria-label={`Colours run from ${minText} to ${maxText}.`}
       isWrapping
       style={styles.legend}
     >
@@ -42,16 +44,18 @@ export function MapLegend({ map }) {
           {maxText}
         </AppText>
       </Row>
-      <Row gap={6}>
-        {Object.entries(PITCH_ICONS).map(([band, icon]) => (
-          <Row key={band} gap={1}>
-            <Icon icon={icon} color="textMuted" size={14} />
-            <AppText variant="caption" color="textMuted">
-              {PITCH_LABELS[band]}
-            </AppText>
-          </Row>
-        ))}
-      </Row>
+      {hasPitch && (
+        <Row gap={6}>
+          {Object.entries(PITCH_ICONS).map(([band, icon]) => (
+            <Row key={band} gap={1}>
+              <Icon icon={icon} color="textMuted" size={14} />
+              <AppText variant="caption" color="textMuted">
+                {PITCH_LABELS[band]}
+              </AppText>
+            </Row>
+          ))}
+        </Row>
+      )}
     </Row>
   );
 }

@@ -49,7 +49,9 @@ function CameraErrorStep({ map, controls, onRetry, onContinue }) {
           title="The camera stopped"
           detail="Close any other app that is using it. Your spots are kept."
         />
-        <Button label="Carry on without it" variant="secondary" isCompact onPress={onContinue} />
+        {onContinue && (
+          <Button label="Carry on without it" variant="secondary" isCompact onPress={onContinue} />
+        )}
       </MapSheet>
     </>
   );
@@ -81,6 +83,7 @@ export function MapSession({ draft, capability }) {
     onUndo: () => dispatch(undoMapChange()),
     onRestart: () => confirmDiscard('Start again?', () => dispatch(discardMap())),
   };
+  const isAiming = step.name === 'mark' && draft.mode === 'compass';
   const Step = STEP_COMPONENTS[step.name];
 
   return (
@@ -105,7 +108,7 @@ export function MapSession({ draft, capability }) {
           map={map}
           controls={controls}
           onRetry={() => setCameraStatus('on')}
-          onContinue={() => setCameraStatus('off')}
+          onContinue={isAiming ? null : () => setCameraStatus('off')}
         />
       ) : (
         // A new key stops the capture of a spot that Undo or Skip has left.
@@ -115,6 +118,8 @@ export function MapSession({ draft, capability }) {
           step={step}
           map={map}
           tracking={tracking}
+          hasCamera={cameraStatus === 'on'}
+          isDialogOpen={pendingDiscard !== null}
           controls={controls}
         />
       )}

@@ -1,5 +1,5 @@
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -73,7 +73,7 @@ function SurfaceChoice({ options, capability, onChange, onNext }) {
           onSelect={(mode) => onChange({ mode })}
         />
         <AppText variant="caption" color="textMuted">
-          {CAPABILITY_NOTES[capability] ?? MODE_DESCRIPTIONS[options.mode]}
+          {[MODE_DESCRIPTIONS[options.mode], CAPABILITY_NOTES[capability]].join(' ').trim()}
         </AppText>
       </View>
       <ListCard>
@@ -88,14 +88,13 @@ function SurfaceChoice({ options, capability, onChange, onNext }) {
   );
 }
 
-function Introduction({ options, onChangeOptions, onStart }) {
+function Introduction({ options, onBack, onStart }) {
+  const { goBack } = useNavigation();
   return (
     <Screen
       title="Sound map"
-      closeLabel="Close"
-      headerAction={
-        <IconButton label="Change surface" icon={SlidersHorizontal} onPress={onChangeOptions} />
-      }
+      onBack={onBack}
+      headerAction={<IconButton label="Close" icon={X} onPress={goBack} />}
       footer={<Button label="Start mapping" onPress={onStart} />}
     >
       <PageHeading
@@ -117,7 +116,7 @@ function Introduction({ options, onChangeOptions, onStart }) {
 export function MapSetup({ options, capability, onChange, onStart }) {
   const [hasChosen, setHasChosen] = useState(false);
   return hasChosen ? (
-    <Introduction options={options} onChangeOptions={() => setHasChosen(false)} onStart={onStart} />
+    <Introduction options={options} onBack={() => setHasChosen(false)} onStart={onStart} />
   ) : (
     <SurfaceChoice
       options={options}

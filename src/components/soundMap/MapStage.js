@@ -4,14 +4,14 @@ import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLiveState } from '../../hooks/useCapture';
 import { useTheme } from '../../hooks/useTheme';
 import { projectPoints } from '../../utils/geometry/projection';
-import { getPlanLayout } from '../../utils/geometry/surfacePlan';
+import { getPlanLayout, getPlanSize } from '../../utils/geometry/surfacePlan';
 import { SIZES } from '../../utils/theme';
 import { Row } from '../common/Row';
 import { AnchoredView, getMarkers, MarkerLayer } from './SpotMarker';
 import { SurfacePlan } from './SurfacePlan';
 
-// The preview is the size of the window, raised this far so that its centre clears the sheet.
-const VIEWPORT_RAISE = 135;
+// The preview is the size of the window, raised by this share of it so that its centre clears the sheet.
+const VIEWPORT_RAISE_RATIO = 0.19;
 const CAMERA_MARKER_SIZE = 26;
 // From this far out, the camera sees enough of the surface to place markers on it.
 const MIN_PULL_BACK_M = 0.5;
@@ -20,7 +20,13 @@ const UNKNOWN_STAGE_SIZE = { width: 0, height: 0 };
 /** Returns the frame that the camera preview and its markers share. */
 export function useCameraViewport() {
   const { width, height } = useWindowDimensions();
-  return { position: 'absolute', left: 0, top: -VIEWPORT_RAISE, width, height };
+  return {
+    position: 'absolute',
+    left: 0,
+    top: -Math.round(VIEWPORT_RAISE_RATIO * height),
+    width,
+    height,
+  };
 }
 
 /** Returns whether the phone is tracked, and well clear of every spot of `map`. */
@@ -32,10 +38,13 @@ export function useIsPulledBack(poseStore, map) {
 }
 
 /** The markers of `map`, anchored in the camera view, and optionally a reticle at its centre. */
-export function CameraOverlay({ map, poseStore, hasReticle = false }) {
+export function CameraOverlay({ map, poseStore, targetIndex, hasReticle = false }) {
   const viewport = useCameraViewport();
   const { cameraPose } = useLiveState(poseStore);
-  const markers = useMemo(() => getMarkers(map, { size: CAMERA_MARKER_SIZE }), [map]);
+  const markers = useMemo(
+    () => getMarkers(map, { size: CAMERA_MARKER_SIZE, targetIndex }),
+    [map, targetIndex],
+  );
   const positions = markers.map(({ position }) => position);
   return (
     <View testID="camera-overlay" style={[viewport, styles.overlay]}>
@@ -59,13 +68,14 @@ function LivePlan({ poseStore, ...planProps }) {
 }
 
 /**
- * The plan of `map` on a panel over the camera view. With `poseStore` it shows the phone, and with
+ * The plan of `map` on a translucent panel over the camera view. With `poseStore` it shows the phone, and with
  * `onPressPosition` a tap reports the surface position under the finger.
  */
 export function PlanPanel({ map, targetIndex, poseStore, onPressPosition }) {
   const { colors } = useTheme();
-  const [size, setSize] = useState(UNKNOWN_STAGE_SIZE);
-  const planProps = { map, targetIndex, width: size.width, height: size.height };
+  const [stageSize, setStageSize] = useState(UNKNOWN_STAGE_SIZE);
+  const size = getPlanSize(map, stageSize);
+  const planProps = { map, targetIndex, ...size, isOverCamera: true };
 
   function reportPosition({ nativeEvent }) {
     const point = { x: nativeEvent.locationX, y: nativeEvent.locationY };
@@ -75,33 +85,29 @@ export function PlanPanel({ map, targetIndex, poseStore, onPressPosition }) {
   return (
     <View
       testID="plan-panel"
-      style={styles.panel}
-      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      style={styles.panelArea}
+      onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
     >
-      <View
-        style={[
-          StyleSheet.absoluteFill,
-          styles.panelBackground,
-          { backgroundColor: colors.background },
-        ]}
-      />
-      <View style={StyleSheet.absoluteFill}>
+      <View style={[styles.panel, size]}>
+        <View
+          style={[StyleSheet.absoluteFill, styles.scrim, { backgroundColor: colors.background }]}
+        />
         {poseStore ? (
           <LivePlan {...planProps} poseStore={poseStore} />
         ) : (
           <SurfacePlan {...planProps} />
         )}
+        {/* A screen reader cannot pick a point, so the sheet offers a grid of spots instead. */}
+        {onPressPosition && (
+          <Pressable
+            testID="plan-touch-area"
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPressIn={reportPosition}
+          />
+        )}
       </View>
-      {/* A screen reader cannot pick a point, so the sheet offers a grid of spots instead. */}
-      {onPressPosition && (
-        <Pressable
-          testID="plan-touch-area"
-          aria-hidden
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPressIn={reportPosition}
-        />
-      )}
     </View>
   );
 }
@@ -124,8 +130,10 @@ const styles = StyleSheet.create({
   overlay: { pointerEvents: 'none' },
   stage: { flex: 1, justifyContent: 'flex-end', gap: 8, padding: SIZES.gap },
   buttons: { justifyContent: 'center' },
-  panel: { flex: 1, borderRadius: SIZES.cardRadius, overflow: 'hidden' },
-  panelBackground: { opacity: 0.88 },
+  panelArea: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  // Out of the flow, so that its size cannot feed back into that of the area.
+  panel: { position: 'absolute' },
+  scrim: { borderRadius: SIZES.cardRadius, opacity: 0.62 },
   reticle: {
     width: 52,
     height: 52,

@@ -19,11 +19,11 @@ import { Button, ButtonRow } from '../common/Button';
 import { MapPrompt, MapSheet } from './MapSheet';
 import { CameraOverlay, MapStage, PlanPanel } from './MapStage';
 
-function FinishButton({ map, variant }) {
+function NextButton({ map, variant }) {
   const dispatch = useDispatch();
   return (
     <Button
-      label="Finish"
+      label="Next"
       variant={variant}
       isDisabled={map.spots.length < MIN_SPOT_COUNT}
       onPress={() => dispatch(finishSpots())}
@@ -47,7 +47,7 @@ function CompassMarking({ map, tracking: { tracker, poseStore }, controls }) {
 
   const actions = isCentred ? (
     <ButtonRow>
-      <FinishButton map={map} variant="secondary" />
+      <NextButton map={map} variant="secondary" />
       <Button label="Mark spot" isDisabled={!canMark} onPress={markSpot} />
     </ButtonRow>
   ) : (
@@ -97,7 +97,7 @@ function TapMarking({ map, controls }) {
       >
         <PlanPanel map={map} onPressPosition={markSpot} />
       </MapStage>
-      <MapSheet controls={controls} actions={<FinishButton map={map} />}>
+      <MapSheet controls={controls} actions={<NextButton map={map} />}>
         <MapPrompt icon={Pointer} {...getMarkPrompt(map)} />
       </MapSheet>
     </>

@@ -26,7 +26,13 @@ import { CameraOverlay, MapStage, PlanPanel, useCameraViewport, useIsPulledBack 
 const ZOOM_STEP_RATIO = 1.12;
 
 /** The plan, or the markers in the camera view: tracked if the phone still is, else re-centred. */
-function ReviewStage({ map, tracking: { tracker, poseStore }, distanceM, onChangeDistance }) {
+function ReviewStage({
+  map,
+  tracking: { tracker, poseStore },
+  hasCamera,
+  distanceM,
+  onChangeDistance,
+}) {
   const defaultView = getDefaultView(map, useCameraViewport());
   const isPulledBack = useIsPulledBack(poseStore, map);
 
@@ -35,15 +41,16 @@ function ReviewStage({ map, tracking: { tracker, poseStore }, distanceM, onChang
     onChangeDistance(nextDistanceM);
   }
 
-  if (distanceM === null && !isPulledBack) {
+  if (!hasCamera || (distanceM === null && !isPulledBack)) {
     return (
       <MapStage
         buttons={
+          hasCamera &&
           map.mode !== 'tap' && (
             <Button
               label="Camera view"
               icon={Scan}
-              variant="secondary"
+              variant="tonal"
               isCompact
               onPress={recentreCamera}
             />
@@ -98,7 +105,7 @@ function ReviewStage({ map, tracking: { tracker, poseStore }, distanceM, onChang
 }
 
 /** The finished map, what it found, and saving it to the diagnosis. */
-export function ReviewStep({ map, tracking, controls }) {
+export function ReviewStep({ map, tracking, hasCamera, controls }) {
   const diagnosis = useDiagnosis();
   const { goBack } = useNavigation();
   const showToast = useToast();
@@ -116,11 +123,13 @@ export function ReviewStep({ map, tracking, controls }) {
   }
 
   const saveLabel = map.hotspots.length > 0 ? 'Save hotspots' : 'Save map';
+  const isReplacing = diagnosis.soundMaps.some(({ surface }) => surface === map.surface);
   return (
     <>
       <ReviewStage
         map={map}
         tracking={tracking}
+        hasCamera={hasCamera}
         distanceM={distanceM}
         onChangeDistance={setDistanceM}
       />
@@ -130,7 +139,11 @@ export function ReviewStep({ map, tracking, controls }) {
         actions={
           <>
             <ErrorNotice message={errorMessage} />
-            <Button label={saveLabel} isBusy={isSaving} onPress={saveMap} />
+            <Button
+              label={isReplacing ? 'Replace earlier map' : saveLabel}
+              isBusy={isSaving}
+              onPress={saveMap}
+            />
           </>
         }
       >
@@ -146,11 +159,6 @@ export function ReviewStep({ map, tracking, controls }) {
         )}
         <MapFinding map={map} />
         <MapLegend map={map} />
-        {diagnosis.soundMaps.some(({ surface }) => surface === map.surface) && (
-          <AppText variant="caption" color="warning">
-            Saving replaces your earlier map of the {SURFACE_NOUNS[map.surface]}.
-          </AppText>
-        )}
       </MapSheet>
     </>
   );

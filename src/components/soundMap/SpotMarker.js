@@ -156,5 +156,5 @@ const styles = StyleSheet.create({
   centred: { position: 'absolute' },
   disc: { alignItems: 'center', justifyContent: 'center' },
   outlined: { borderWidth: 2, borderColor: 'white' },
-  ring: { borderWidth: 3 },
+  ring: { borderWidth: 3, backgroundColor: 'rgba(0, 0, 0, 0.55)' },
 });

@@ -1,7 +1,9 @@
+import Mic from 'lucide-react-native/icons/mic';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useDispatch } from 'react-redux';
 
-import { useCapture, useLiveState } from '../../hooks/useCapture';
+import { useLiveState } from '../../hooks/useCapture';
+import { useMapCapture } from '../../hooks/useMapCapture';
 import { getSurfaceOutline, getZone } from '../../utils/geometry/surfaceZones';
 import { recordHold, skipCandidate } from '../../utils/soundMap/mapDraft';
 import { createSpotAnalyzer } from '../../utils/soundMap/spotAnalyzer';
@@ -9,16 +11,17 @@ import { getSpotPrompt, HOLD_PROMPTS } from '../../utils/wording/soundMapSteps';
 import { Button, ButtonRow } from '../common/Button';
 import { CaptureNotice } from '../common/CaptureNotice';
 import { HoldRing, MapPrompt, MapSheet } from './MapSheet';
-import { MapStage, PlanPanel } from './MapStage';
+import { CameraOverlay, MapStage, PlanPanel, useIsPulledBack } from './MapStage';
 
 /** One hold at the spot that `step` names: a marked spot, a candidate or the comparison. */
-export function SpotStep({ draft, step, map, controls }) {
+export function SpotStep({ draft, step, map, tracking, hasCamera, isDialogOpen, controls }) {
   const dispatch = useDispatch();
-  const capture = useCapture('soundMap:spot');
+  const capture = useMapCapture('spot', isDialogOpen);
   const isExtended = useLiveState(capture.liveStore, (liveState) => liveState?.isExtended);
   const zone = getZone(map.spots[step.spotIndex].position, getSurfaceOutline(map));
   const prompt = getSpotPrompt(step, map, zone);
   const isRunning = capture.status === 'running';
+  const showsCamera = useIsPulledBack(tracking.poseStore, map) && hasCamera && !isRunning;
 
   function measureSpot() {
     capture.startCapture({
@@ -41,15 +44,17 @@ export function SpotStep({ draft, step, map, controls }) {
       )}
       <Button
         label={capture.status === 'interrupted' ? 'Retry' : 'Measure'}
+        icon={Mic}
         onPress={measureSpot}
       />
     </ButtonRow>
   );
   return (
     <>
-      <MapStage>
-        <PlanPanel map={map} targetIndex={step.spotIndex} />
-      </MapStage>
+      {showsCamera && (
+        <CameraOverlay map={map} poseStore={tracking.poseStore} targetIndex={step.spotIndex} />
+      )}
+      <MapStage>{!showsCamera && <PlanPanel map={map} targetIndex={step.spotIndex} />}</MapStage>
       <MapSheet controls={controls} actions={actions}>
         <CaptureNotice capture={capture} />
         {isRunning ? (

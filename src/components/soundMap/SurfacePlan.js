@@ -6,7 +6,7 @@ import { clampValue } from '../../utils/statistics';
 import { describeMap } from '../../utils/wording/soundMap';
 import { AnchoredView, getMarkers, MarkerLayer } from './SpotMarker';
 
-const LINE_WIDTH = 4;
+const LINE_WIDTH = 3;
 // The markers of a sweep at 0.3 m steps stay apart at this size.
 const MARKER_DIAMETER_M = 0.18;
 const MARKER_SIZE_RANGE = [12, 30];
@@ -23,10 +23,11 @@ function PhoneMarker({ point }) {
 
 /**
  * A surface `map` drawn to scale. `targetIndex` rings one spot, and `phonePosition` shows where
- * the microphone is.
+ * the microphone is. `isOverCamera` leaves the surface unfilled and its lines brighter.
  */
-export function SurfacePlan({ map, width, height, targetIndex, phonePosition }) {
+export function SurfacePlan({ map, width, height, targetIndex, phonePosition, isOverCamera }) {
   const { colors } = useTheme();
+  const lineColor = isOverCamera ? colors.text : colors.textMuted;
   const extraPositions = phonePosition ? [phonePosition] : [];
   const { frame, lines, pointsPerM, getPoint } = getPlanLayout(map, {
     width,
@@ -49,8 +50,8 @@ export function SurfacePlan({ map, width, height, targetIndex, phonePosition }) 
       x2: frame.x + frame.width,
       y2: frame.y + frame.height,
     }),
-    borderColor: colors.textMuted,
-    backgroundColor: colors.surfaceMuted,
+    borderColor: lineColor,
+    backgroundColor: isOverCamera ? 'transparent' : colors.surfaceMuted,
   };
 
   return (
@@ -64,7 +65,7 @@ export function SurfacePlan({ map, width, height, targetIndex, phonePosition }) 
       {lines.map((line, index) => (
         <View
           key={index}
-          style={[styles.shape, getLineStyle(line), { backgroundColor: colors.textMuted }]}
+          style={[styles.shape, getLineStyle(line), { backgroundColor: lineColor }]}
         />
       ))}
       <MarkerLayer markers={markers} points={markers.map(({ position }) => getPoint(position))} />

@@ -10,7 +10,7 @@ import { MIN_SPOT_COUNT } from '../../utils/acoustics/hotspots';
 import { canCloseLoop, closeLoop, finishSpots } from '../../utils/soundMap/mapDraft';
 import { getSweepPrompt, getSweepStartPrompt } from '../../utils/wording/soundMapSteps';
 import { Button, ButtonRow } from '../common/Button';
-import { CaptureNotice } from '../common/CaptureNotice';
+import { PermissionNotice } from '../common/PermissionNotice';
 import { MapLegend } from './MapFinding';
 import { HoldRing, MapPrompt, MapSheet } from './MapSheet';
 import { CameraOverlay, MapStage, PlanPanel, useIsPulledBack } from './MapStage';
@@ -29,9 +29,9 @@ function RunningPrompt({ map, liveStore, offersLoop }) {
 }
 
 /** The tracked sweep: its start, the moves and holds, and the way back after it has stopped. */
-export function SweepStep({ map, tracking, controls }) {
+export function SweepStep({ map, tracking, hasCamera, isDialogOpen, controls }) {
   const dispatch = useDispatch();
-  const { capture, isLost, startSweep } = useSweep(tracking.tracker);
+  const { capture, isLost, startSweep } = useSweep(tracking.tracker, isDialogOpen);
   const isPulledBack = useIsPulledBack(tracking.poseStore, map);
   const { spots } = map;
   const isRunning = capture.status === 'running';
@@ -40,17 +40,18 @@ export function SweepStep({ map, tracking, controls }) {
     canCloseLoop(spots, microphonePosition),
   );
   const offersLoop = isRunning && isNearStart && !isPulledBack;
-  const showsCamera = isRunning ? isPulledBack : spots.length === 0;
+  const showsCamera = hasCamera && (isRunning ? isPulledBack : spots.length === 0);
+  const interruptionReason = capture.status === 'interrupted' ? capture.interruptionReason : null;
   const finishSweep = () => dispatch(finishSpots());
 
   function renderActions() {
     if (offersLoop) {
       const finishAtStart = () => dispatch(closeLoop(tracking.tracker.getState().position));
       return (
-        <>
-          <Button label="Finish here" variant="secondary" isCompact onPress={finishSweep} />
-          <Button label="I’m back at the start" onPress={finishAtStart} />
-        </>
+        <ButtonRow>
+          <Button label="Finish here" variant="secondary" onPress={finishSweep} />
+          <Button label="At the start" spokenLabel="Finish at the start" onPress={finishAtStart} />
+        </ButtonRow>
       );
     }
     if (isRunning) return <Button label="Finish" isDisabled={!canFinish} onPress={finishSweep} />;
@@ -71,14 +72,14 @@ export function SweepStep({ map, tracking, controls }) {
         )}
       </MapStage>
       <MapSheet controls={controls} actions={renderActions()}>
-        <CaptureNotice capture={capture} />
+        {capture.status === 'denied' && <PermissionNotice permission="microphone" />}
         {isRunning ? (
           <RunningPrompt map={map} liveStore={capture.liveStore} offersLoop={offersLoop} />
         ) : (
           <MapPrompt
-            icon={isLost ? MapPinOff : Smartphone}
-            tone={isLost ? 'warning' : 'accent'}
-            {...getSweepStartPrompt(map, isLost)}
+            icon={isLost || interruptionReason ? MapPinOff : Smartphone}
+            tone={isLost || interruptionReason ? 'warning' : 'accent'}
+            {...getSweepStartPrompt(map, { isLost, interruptionReason })}
           />
         )}
         {isRunning && spots.length > 0 && <MapLegend map={map} />}

@@ -1,12 +1,32 @@
-import { getBounds, getSurfaceOutline } from './surfaceZones';
+import { getBounds, getSurfaceOutline, TYPICAL_SURFACE_SIZES } from './surfaceZones';
 
 // Keeps the first few spots of a sweep from being drawn hugely enlarged.
 const MIN_PLAN_SPAN_M = 0.9;
+const DEFAULT_PADDING = 26;
 
 // The details drawn inside an outline, as [x1, y1, x2, y2] in fractions of its size from top left.
 const DETAIL_LINES = {
   window: [[0.5, 0, 0.5, 1]],
 };
+
+/**
+ * Returns the largest `{ width, height }` within `maxSize` that the plan of `map` can fill. Its
+ * proportions are a typical surface's until the spots exceed that, so it is stable during a sweep.
+ */
+export function getPlanSize(map, maxSize) {
+  const sizes = [TYPICAL_SURFACE_SIZES[map.surface], getSurfaceOutline(map)].filter(Boolean);
+  const widthM = Math.max(MIN_PLAN_SPAN_M, ...sizes.map((size) => size.widthM));
+  const heightM = Math.max(MIN_PLAN_SPAN_M, ...sizes.map((size) => size.heightM));
+  const margin = 2 * DEFAULT_PADDING;
+  const pointsPerM = Math.max(
+    Math.min((maxSize.width - margin) / widthM, (maxSize.height - margin) / heightM),
+    0,
+  );
+  return {
+    width: Math.min(Math.round(widthM * pointsPerM + margin), maxSize.width),
+    height: Math.min(Math.round(heightM * pointsPerM + margin), maxSize.height),
+  };
+}
 
 /**
  * Lays a `map` (`{ mode, surface, spots: [{ position }] }`) out in a drawing of `width` by `height`,
@@ -15,7 +35,10 @@ const DETAIL_LINES = {
  * - `lines`: `[{ x1, y1, x2, y2 }]`, such as where the panes of a window meet;
  * - `pointsPerM`, and the converters `getPoint(position)` and `getPosition({ x, y })`.
  */
-export function getPlanLayout(map, { width, height, padding = 26, extraPositions = [] }) {
+export function getPlanLayout(
+  map,
+  { width, height, padding = DEFAULT_PADDING, extraPositions = [] },
+) {
   const outline = getSurfaceOutline(map);
   const positions = [...map.spots.map(({ position }) => position), ...extraPositions];
   const view =

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { getPlanLayout } from './surfacePlan';
+import { getPlanLayout, getPlanSize } from './surfacePlan';
 import { getSurfaceOutline, getZone } from './surfaceZones';
 
 const SIZE = { width: 300, height: 200 };
@@ -8,6 +8,13 @@ const coordinate = fc.double({ min: -5, max: 5, noNaN: true });
 function createMap(positions) {
   return { mode: 'tracked', surface: 'window', spots: positions.map((position) => ({ position })) };
 }
+
+test('the plan of a wide window leaves the rest of a tall view free', () => {
+  expect(getPlanSize(createMap([]), { width: 392, height: 600 })).toEqual({
+    width: 392,
+    height: 292,
+  });
+});
 
 test('every spot is drawn inside the plan', () => {
   fc.assert(

@@ -67,7 +67,8 @@ const mapDraftSlice = createSlice({
     },
     /** Ends a sweep at its first spot, tracked as `position`, and spreads that drift over the path. */
     closeLoop(draft, { payload: position }) {
-      const { spots } = original(draft);
+      const { spots, hasAllSpots } = original(draft);
+      if (hasAllSpots || spots.length < MIN_SPOT_COUNT) return;
       pushHistory(draft);
       draft.hasAllSpots = true;
       if (!canCloseLoop(spots, position)) return;

@@ -165,6 +165,11 @@ describe('the draft', () => {
     );
   });
 
+  test('closing the loop twice corrects the drift once', () => {
+    const draft = mapDraftReducer(addSpots([0, 1, 2, 3, 4]), closeLoop([0, 0.25, 0]));
+    expect(mapDraftReducer(draft, closeLoop([0, 0.25, 0]))).toEqual(draft);
+  });
+
   test('closing the loop far from the first spot moves no spot', () => {
     const draft = addSpots([0, 1, 2, 3, 4]);
     expect(mapDraftReducer(draft, closeLoop([4, 0, 0])).spots).toEqual(draft.spots);

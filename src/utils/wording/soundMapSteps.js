@@ -1,4 +1,5 @@
 import { MIN_SPOT_COUNT } from '../acoustics/hotspots';
+import { INTERRUPTION_MESSAGES } from './capture';
 import { formatCount } from './format';
 import { describeZone, SURFACE_NOUNS } from './soundMap';
 
@@ -15,8 +16,8 @@ export const MODE_DESCRIPTIONS = {
 };
 
 export const CAPABILITY_NOTES = {
-  compass: 'This phone cannot follow its own movement, so you mark the spots first.',
-  none: 'This phone has no compass or motion tracking, so you mark the spots by tapping.',
+  compass: 'This phone cannot follow its own movement.',
+  none: 'This phone has no compass or motion tracking.',
 };
 
 const PATH_ADVICE = {
@@ -52,19 +53,19 @@ export const HOLD_PROMPTS = {
   extended: { title: 'Louder here. Keep holding', detail: 'Checking that it is not just passing.' },
 };
 
-function describeSpotProgress(spotCount) {
+function describeSpotProgress(spotCount, buttonLabel) {
   const missingCount = MIN_SPOT_COUNT - spotCount;
   return missingCount > 0
     ? `At least ${formatCount(missingCount, 'more spot')} to go.`
-    : 'Finish when you have been all round.';
+    : `Press ${buttonLabel} when you have been all round.`;
 }
 
 /** Returns the prompt for a `status` of a running sweep, or "extended" for a loud hold. */
 export function getSweepPrompt(status, { surface, spots }, isNearStart = false) {
   const noun = SURFACE_NOUNS[surface];
   const progress = isNearStart
-    ? 'End on the ringed first spot, which straightens the map.'
-    : describeSpotProgress(spots.length);
+    ? 'Hop to the ringed spot and press “At the start” to straighten the map.'
+    : describeSpotProgress(spots.length, 'Finish');
   return {
     ...HOLD_PROMPTS,
     settling: { title: 'Hold still', detail: 'Getting ready to follow your hand.' },
@@ -79,19 +80,26 @@ export function getSweepPrompt(status, { surface, spots }, isNearStart = false) 
 }
 
 /** Returns the prompt of a sweep that is not running. */
-export function getSweepStartPrompt({ surface, spots }, isLost) {
-  const noun = SURFACE_NOUNS[surface];
-  const lostTitle = isLost ? 'Tracking lost' : null;
-  if (spots.length === 0) {
+export function getSweepStartPrompt({ surface, spots }, { isLost, interruptionReason }) {
+  const { title, detail } =
+    spots.length === 0
+      ? {
+          title: 'Start at a corner',
+          detail: `Face the ${SURFACE_NOUNS[surface]} and hold the bottom edge of the phone 5 cm from a corner.`,
+        }
+      : {
+          title: 'Your spots are kept',
+          detail: 'To carry on, put the phone at the ringed spot or at the last one.',
+        };
+  if (interruptionReason) {
     return {
-      title: lostTitle ?? 'Start at a corner',
-      detail: `Face the ${noun} and hold the bottom edge of the phone 5 cm from a corner.`,
+      title: 'Measurement interrupted',
+      detail: `${INTERRUPTION_MESSAGES[interruptionReason]} ${detail}`,
     };
   }
-  return {
-    title: lostTitle ?? 'Carry on from a known spot',
-    detail: `${isLost ? 'Keep each hop short and brisk. ' : ''}Your spots are kept. Put the phone back at the start, or at the last spot.`,
-  };
+  return isLost
+    ? { title: 'Tracking lost', detail: `Keep each hop short and brisk. ${detail}` }
+    : { title, detail };
 }
 
 export function describeRecentring({ surface }) {
@@ -99,7 +107,7 @@ export function describeRecentring({ surface }) {
 }
 
 export function getMarkPrompt({ mode, surface, spots }, isCentred) {
-  const progress = describeSpotProgress(spots.length);
+  const progress = describeSpotProgress(spots.length, 'Next');
   if (mode === 'tap') return { title: 'Tap where you will measure', detail: progress };
   if (isCentred)
     return { title: 'Aim at a spot and mark it', detail: `Stay where you are. ${progress}` };
@@ -111,13 +119,13 @@ export function getMarkPrompt({ mode, surface, spots }, isCentred) {
 
 /** Returns the prompt of a step that measures the spot in `zone`. */
 export function getSpotPrompt({ name, spotIndex }, { surface, spots }, zone) {
-  const place = zone ? `, ${describeZone({ surface, zone })}` : '';
+  const zonePhrase = zone ? `, ${describeZone({ surface, zone })}` : '';
   return {
     title: {
       measure: `Spot ${spotIndex + 1} of ${spots.length}`,
       confirm: 'Measure this loud spot again',
       compare: 'Last, a quiet spot to compare',
     }[name],
-    detail: `Hold the bottom edge of the phone 5 cm from the ringed spot${place}.`,
+    detail: `Hold the bottom edge of the phone 5 cm from the ringed spot${zonePhrase}.`,
   };
 }
