@@ -1,10 +1,8 @@
 import { useState } from 'react';
 
 import { compareSides } from '../utils/acoustics/levelDifference';
-import { createTestSignalAnalyzer } from '../utils/dsp/testSignalAnalyzer';
 import { createRecordId } from '../utils/store/records';
 import { formatTimestamp } from '../utils/wording/format';
-import { useCapture } from './useCapture';
 import { useServices } from './useServices';
 
 const INITIAL_STATE = { step: 'setup', sourceResult: null, test: null, errorCode: null };
@@ -18,7 +16,6 @@ export function useLevelDifferenceTest(diagnosisId) {
   const { clock } = useServices();
   const [surface, setSurface] = useState('wall');
   const [{ step, sourceResult, test, errorCode }, setState] = useState(INITIAL_STATE);
-  const capture = useCapture(`levelDifference:${step}`);
   const updateState = (changes) => setState((state) => ({ ...state, ...changes }));
 
   function completeReceiverSide(receiverResult) {
@@ -37,22 +34,14 @@ export function useLevelDifferenceTest(diagnosisId) {
     else completeReceiverSide(result);
   }
 
-  function startListening() {
-    updateState({ errorCode: null });
-    capture.startCapture({
-      createAnalyzer: (options) => createTestSignalAnalyzer({ ...options, side: step }),
-      onComplete: completeSide,
-    });
-  }
-
   return {
     step,
     surface,
     test,
     errorCode,
-    capture,
     setSurface,
-    startListening,
+    completeSide,
+    clearError: () => updateState({ errorCode: null }),
     finishSetup: () => updateState({ step: 'source' }),
     acceptSilence: () => updateState({ step: 'result' }),
     rejectSilence: () => updateState({ step: 'receiver', test: null, errorCode: 'signalLost' }),

@@ -35,6 +35,17 @@ describe('wall test', () => {
     expect(screen.getByText(/follow the neighbour’s television word for word/)).toBeOnTheScreen();
   });
 
+  test('Back from an interrupted source side starts afresh', async () => {
+    const app = await openResult('wall-test-thin');
+    await startTest();
+    await measureSide('Start', 500);
+    await app.setAppState('background');
+    await app.setAppState('active');
+    await app.pressBack();
+    await pressControl('The sound is playing');
+    expect(screen.queryByText('Measurement interrupted')).toBeNull();
+  });
+
   test('a concrete wall changes the opening sentence of a poor grade', async () => {
     await openResult('wall-test-concrete');
     await runTest();

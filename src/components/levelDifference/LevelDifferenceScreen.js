@@ -24,13 +24,7 @@ export function LevelDifferenceScreen() {
   const { goBack } = useNavigation();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const Step = STEP_COMPONENTS[flow.step];
-  const hasMeasurement = flow.step !== 'setup' && flow.step !== 'source';
-
-  function requestClose() {
-    if (!hasMeasurement) return goBack();
-    flow.capture.stopCapture();
-    setIsConfirmingClose(true);
-  }
+  const requestClose = () => (flow.step === 'setup' ? goBack() : setIsConfirmingClose(true));
 
   return (
     <>

@@ -1,11 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import Footprints from 'lucide-react-native/icons/footprints';
+import Mic from 'lucide-react-native/icons/mic';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
+import { useCapture } from '../../hooks/useCapture';
 import { useRingSize } from '../../hooks/useRingSize';
-import { SIDE_DURATION_SEC } from '../../utils/dsp/testSignalAnalyzer';
+import { createTestSignalAnalyzer, SIDE_DURATION_SEC } from '../../utils/dsp/testSignalAnalyzer';
 import {
   describeListeningFault,
   describeListeningStep,
@@ -19,23 +21,30 @@ import { Notice } from '../common/Notice';
 import { PartitionDrawing } from './PartitionDrawing';
 import { StepFrame } from './StepFrame';
 
-function StepFooter({ flow, hasFailed }) {
-  const { capture, startListening, restartTest } = flow;
+function StepFooter({ flow, capture, hasFailed }) {
+  function startListening() {
+    flow.clearError();
+    capture.startCapture({
+      createAnalyzer: (options) => createTestSignalAnalyzer({ ...options, side: flow.step }),
+      onComplete: flow.completeSide,
+    });
+  }
+
   if (capture.status === 'running') {
     return <Button label="Stop" variant="secondary" onPress={capture.stopCapture} />;
   }
   if (!hasFailed) {
-    return <Button label="Start" onPress={startListening} />;
+    return <Button label="Start" icon={Mic} onPress={startListening} />;
   }
   return (
     <ButtonRow>
-      <Button label="Start over" variant="secondary" onPress={restartTest} />
+      <Button label="Start again" variant="secondary" onPress={flow.restartTest} />
       <Button label="Retry" icon={RotateCcw} onPress={startListening} />
     </ButtonRow>
   );
 }
 
-function ListeningStatus({ flow: { step: side, capture } }) {
+function ListeningStatus({ side, capture }) {
   const ringSize = useRingSize();
   if (capture.status === 'running') {
     return (
@@ -70,13 +79,21 @@ function ListeningStatus({ flow: { step: side, capture } }) {
 
 /** Listens on the side that `flow.step` names. */
 export function ListeningStep({ flow, onClose }) {
-  const { step: side, surface, capture, errorCode } = flow;
+  const { step: side, surface, errorCode } = flow;
+  const capture = useCapture(`levelDifference:${side}`);
   const hasFailed = errorCode !== null || capture.status === 'interrupted';
+
+  function requestClose() {
+    capture.stopCapture();
+    onClose();
+  }
+
   return (
     <StepFrame
       stepIndex={side === 'source' ? 1 : 2}
-      onClose={onClose}
-      footer={<StepFooter flow={flow} hasFailed={hasFailed} />}
+      onBack={side === 'source' ? flow.restartTest : undefined}
+      onClose={requestClose}
+      footer={<StepFooter flow={flow} capture={capture} hasFailed={hasFailed} />}
     >
       <PageHeading {...describeListeningStep(side, surface)} />
       <CaptureNotice capture={capture} />
@@ -89,7 +106,9 @@ export function ListeningStep({ flow, onClose }) {
         />
       )}
       <PartitionDrawing surface={surface} side={side} />
-      {!hasFailed && capture.status !== 'denied' && <ListeningStatus flow={flow} />}
+      {!hasFailed && capture.status !== 'denied' && (
+        <ListeningStatus side={side} capture={capture} />
+      )}
     </StepFrame>
   );
 }

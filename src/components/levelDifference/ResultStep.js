@@ -14,7 +14,10 @@ export function ResultStep({ flow: { test }, diagnosis, onClose }) {
   const { runSave, isSaving, errorMessage } = useSave();
 
   async function saveTest() {
-    const levelDifferenceTests = [...diagnosis.levelDifferenceTests, test];
+    const levelDifferenceTests = [
+      ...diagnosis.levelDifferenceTests.filter(({ id }) => id !== test.id),
+      test,
+    ];
     if (!(await runSave(saveDiagnosisChildren(diagnosis.id, { levelDifferenceTests })))) return;
     showToast(diagnosis.isSaved ? 'Test saved' : 'Test added. Save the diagnosis to keep it.');
     goBack();

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRingSize } from '../../hooks/useRingSize';
 import { MAX_PLAYBACK_SEC, useTestSound } from '../../hooks/useTestSound';
+import { formatCount } from '../../utils/wording/format';
 import { formatDuration } from '../../utils/wording/meter';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -65,7 +66,7 @@ export function TestSoundScreen() {
       )}
       <View style={styles.countdown}>
         <ValueRing
-          label="Time until the sound stops"
+          label={`Stops after ${formatCount(Math.ceil((isActive ? remainingSec : MAX_PLAYBACK_SEC) / 60), 'minute')}`}
           progress={isActive ? remainingSec / MAX_PLAYBACK_SEC : 0}
           valueText={isActive ? formatDuration(remainingSec) : String(MAX_PLAYBACK_SEC / 60)}
           caption={isActive ? 'until it stops' : 'minutes'}

@@ -46,7 +46,7 @@ const FAULTS = {
   sidesSwapped: {
     title: 'It was louder on this side',
     message:
-      'Listen on the side away from the second phone. If its volume or place has changed, start over.',
+      'Listen on the side away from the second phone. If its volume or place has changed, start again.',
   },
 };
 
