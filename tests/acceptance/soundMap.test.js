@@ -1,5 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { renderHook, screen } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
 
+import { ServicesContext } from '../../src/hooks/useServices';
+import { useSurfaceTracking } from '../../src/hooks/useSurfaceTracking';
 import { selectLockOwnerId } from '../../src/utils/store/selectors';
 import { createDiagnosisFlow } from '../support/diagnosisFlow';
 import { advanceClock, pressControl, renderApp, runAction } from '../support/renderApp';
@@ -119,6 +122,23 @@ describe('the tracked sweep', () => {
     await pressControl('I’m back at the start');
     await advanceClock(6000);
     expect(screen.getByText('Door · 2 spots')).toBeOnTheScreen();
+  });
+
+  test('the pose is published at most ten times a second during a capture', async () => {
+    const { services, store } = await renderSweep(0);
+    const wrapper = ({ children }) => (
+      <Provider store={store}>
+        <ServicesContext value={services}>{children}</ServicesContext>
+      </Provider>
+    );
+    const { result } = await renderHook(() => useSurfaceTracking('motion'), { wrapper });
+    await advanceClock(100);
+    result.current.tracker.recentreCamera([0, 0, 0], 1);
+    const listener = jest.fn();
+    result.current.poseStore.subscribe(listener);
+    await advanceClock(1000);
+    expect(listener.mock.calls.length).toBeGreaterThan(5);
+    expect(listener.mock.calls.length).toBeLessThanOrEqual(10);
   });
 
   test('going to the background interrupts the sweep and keeps its spots', async () => {

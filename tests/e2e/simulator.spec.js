@@ -23,7 +23,7 @@ test('the plan follows the budget and the drilling switch', async ({ app, page }
   await app.checkScreen('simulator-budget');
   await app.pressControl('¥200,000');
   await app.pressControl('No drilling');
-  await app.pressControl(/^Inner window/);
+  await app.pressControl('See inner window');
   await app.checkScreen('countermeasure');
   await app.pressBack();
   await expect(page.getByRole('heading', { name: 'Fit an inner window' })).toBeVisible();
@@ -47,6 +47,9 @@ test('a room with no weak point recommends no purchase', async ({ app, page }) =
   await app.checkScreen('simulator-no-path');
   await app.pressControl(/^Earplugs/);
   await app.checkScreen('countermeasure-earplugs');
+  await app.pressBack();
+  await app.pressControl('Map the room');
+  await expect(page.getByText('What will you map?')).toBeVisible();
 });
 
 test('a silent, unsaved room gets no figure and can still be verified', async ({ app, page }) => {

@@ -4,7 +4,7 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 
 /** The answer that opens a screen. It is filled with the accent colour when `isPositive`. */
-export function ConclusionCard({ caption, title, detail, isPositive }) {
+export function ConclusionCard({ caption, title, detail, isPositive, children }) {
   const textColor = isPositive ? 'onAccent' : 'text';
   return (
     <Card color={isPositive ? 'accent' : 'surfaceMuted'} style={styles.card}>
@@ -15,6 +15,7 @@ export function ConclusionCard({ caption, title, detail, isPositive }) {
         {title}
       </AppText>
       <AppText color={textColor}>{detail}</AppText>
+      {children}
     </Card>
   );
 }

@@ -22,11 +22,19 @@ function ReductionBar({ fraction }) {
 }
 
 /** One SimulationItem of the list. Its bar is full at `maxDeltaDb`. */
-export function CountermeasureCard({ item, maxDeltaDb, wallClass, isPlanned, onPress }) {
+export function CountermeasureCard({ item, maxDeltaDb, wallClass, planBadges, onPress }) {
   const countermeasure = getCountermeasure(item.countermeasureId);
   const { prediction, summary, badge, note, source } = describeListItem(item, wallClass);
-  const planBadge = isPlanned ? 'In your plan' : null;
-  const spokenParts = [countermeasure.name, prediction, summary, planBadge, badge, note, source];
+  const planLabels = planBadges.map(({ label }) => label);
+  const spokenParts = [
+    countermeasure.name,
+    prediction,
+    summary,
+    ...planLabels,
+    badge,
+    note,
+    source,
+  ];
 
   return (
     <Card label={spokenParts.filter(Boolean).join(', ')} onPress={() => onPress()}>
@@ -50,9 +58,16 @@ export function CountermeasureCard({ item, maxDeltaDb, wallClass, isPlanned, onP
         </Column>
       </Row>
       {item.effective && <ReductionBar fraction={item.predictedDeltaDb / maxDeltaDb} />}
-      {(planBadge || badge || note) && (
+      {(planBadges.length > 0 || badge || note) && (
         <Row gap={8} isWrapping style={styles.header}>
-          {planBadge && <Badge label={planBadge} icon={Check} tone="accent" />}
+          {planBadges.map(({ label, isPlanned }) => (
+            <Badge
+              key={label}
+              label={label}
+              icon={isPlanned ? Check : undefined}
+              tone={isPlanned ? 'accent' : 'neutral'}
+            />
+          ))}
           {badge && <Badge label={badge} tone={hasPrediction(item) ? 'danger' : 'neutral'} />}
           {note && (
             <AppText variant="caption" style={styles.note}>

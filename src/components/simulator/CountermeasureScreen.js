@@ -11,6 +11,7 @@ import {
   describeWallTypeMismatch,
   EVIDENCE_EXPLANATIONS,
 } from '../../utils/wording/countermeasure';
+import { POSITION_LABELS } from '../../utils/wording/diagnosis';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Notice } from '../common/Notice';
@@ -26,7 +27,7 @@ function PredictedSpectrum({ item, countermeasure, readings }) {
   const { bands, calibrationOffsetDb } = readings[position];
   return (
     <BeforeAfterChart
-      position={position}
+      locationLabel={countermeasure.target === 'ear' ? 'At your ear' : POSITION_LABELS[position]}
       beforeBands={bands}
       afterBands={
         item.spectrumPosition ? attenuateBands(bands, countermeasure.attenuationByBand) : bands
@@ -53,7 +54,10 @@ export function CountermeasureScreen() {
       title={countermeasure.name}
       footer={isWorn ? null : <StartVerificationFooter diagnosis={diagnosis} item={item} />}
     >
-      <ConclusionCard {...describePredictedChange(item)} isPositive={item.effective} />
+      <ConclusionCard
+        {...describePredictedChange(item)}
+        isPositive={item.effective && item.basis === 'ownPath' && !wallCaution}
+      />
       {wallCaution && <Notice tone="warning" icon={TriangleAlert} message={wallCaution} />}
       {isWorn && (
         <Notice

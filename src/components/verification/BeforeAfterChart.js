@@ -1,9 +1,8 @@
-import { POSITION_LABELS } from '../../utils/wording/diagnosis';
 import { BandChart } from '../charts/BandChart';
 
 /** Two raw spectra, drawn with one `calibrationOffsetDb` so that a recalibration shows no change. */
 export function BeforeAfterChart({
-  position,
+  locationLabel,
   beforeBands,
   afterBands,
   afterLabel,
@@ -12,7 +11,7 @@ export function BeforeAfterChart({
   const calibrateBands = (bands) => bands.map((levelDb) => levelDb + calibrationOffsetDb);
   return (
     <BandChart
-      title={`${POSITION_LABELS[position]}: dB by pitch (Hz)`}
+      title={`${locationLabel}: dB by pitch (Hz)`}
       series={[
         {
           label: 'Before',

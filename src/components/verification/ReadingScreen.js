@@ -1,15 +1,22 @@
+import Ear from 'lucide-react-native/icons/ear';
+import Mic from 'lucide-react-native/icons/mic';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useCapture } from '../../hooks/useCapture';
+import { useRingSize } from '../../hooks/useRingSize';
 import { LONG_READING_SEC, STANDARD_READING_SEC } from '../../utils/acoustics/verification';
 import { createPositionAnalyzer } from '../../utils/dsp/positionAnalyzer';
 import { describeStepFailure, STEP_TEXTS } from '../../utils/wording/diagnosisSteps';
 import { describeReadingStep, formatReadingDuration } from '../../utils/wording/verificationSteps';
 import { AppText } from '../common/AppText';
+import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { CaptureNotice } from '../common/CaptureNotice';
 import { CaptureRing } from '../common/CaptureRing';
+import { Card } from '../common/Card';
 import { ChipGroup } from '../common/Chip';
 import { PageHeading } from '../common/Headings';
 import { Notice } from '../common/Notice';
@@ -24,6 +31,7 @@ const DURATION_OPTIONS = [STANDARD_READING_SEC, LONG_READING_SEC].map((durationS
 /** Takes the Before or After reading at `position`. An overloaded reading is refused. */
 export function ReadingScreen({ phase, initialDurationSec, position, onComplete, onClose }) {
   const capture = useCapture(`verification:${phase}-${position}`);
+  const ringSize = useRingSize();
   const [durationSec, setDurationSec] = useState(initialDurationSec);
   const [isOverloaded, setIsOverloaded] = useState(false);
   const { title, message } = describeReadingStep(position, phase);
@@ -47,11 +55,15 @@ export function ReadingScreen({ phase, initialDurationSec, position, onComplete,
         isRunning ? (
           <Button label="Stop" variant="secondary" onPress={capture.stopCapture} />
         ) : (
-          <Button label={hasFailed ? 'Retry' : 'Start'} onPress={startReading} />
+          <Button
+            label={hasFailed ? 'Retry' : 'Start'}
+            icon={hasFailed ? RotateCcw : Mic}
+            onPress={startReading}
+          />
         )
       }
     >
-      <PageHeading title={title} message={isRunning ? undefined : message} />
+      <PageHeading title={title} message={message} />
       <CaptureNotice capture={capture} />
       {isOverloaded && (
         <Notice
@@ -64,24 +76,29 @@ export function ReadingScreen({ phase, initialDurationSec, position, onComplete,
       <RoomDrawing stepId={position} />
       {isRunning ? (
         <>
-          <CaptureRing liveStore={capture.liveStore} />
-          <AppText color="textMuted" isCentred>
-            {STEP_TEXTS[position].hint}
-          </AppText>
+          <CaptureRing liveStore={capture.liveStore} size={ringSize} />
+          <Badge label={STEP_TEXTS[position].hint} icon={Ear} tone="accent" style={styles.hint} />
         </>
       ) : (
-        <>
+        <Card>
+          <View>
+            <AppText variant="bodyStrong">How long to listen</AppText>
+            <AppText variant="caption" color="textMuted">
+              Short is enough for a steady sound. Traffic and voices need the long one.
+            </AppText>
+          </View>
           <ChipGroup
-            label="Length of the reading"
+            label="How long to listen"
             options={DURATION_OPTIONS}
             selectedValue={durationSec}
             onSelect={setDurationSec}
           />
-          <AppText variant="caption" color="textMuted">
-            A short reading is enough for a steady sound. Traffic and voices need the long one.
-          </AppText>
-        </>
+        </Card>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { alignSelf: 'center' },
+});

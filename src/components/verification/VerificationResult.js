@@ -6,6 +6,7 @@ import {
   getVerdict,
   needsLongerAfter,
 } from '../../utils/acoustics/verification';
+import { POSITION_LABELS } from '../../utils/wording/diagnosis';
 import {
   describeUncertainty,
   describeVerification,
@@ -53,7 +54,7 @@ export function VerificationResult({ flow: { verification } }) {
       </Card>
       {advice && <Notice icon={Timer} {...advice} />}
       <BeforeAfterChart
-        position={verification.position}
+        locationLabel={POSITION_LABELS[verification.position]}
         beforeBands={before.bands}
         afterBands={after.bands}
         afterLabel="After"

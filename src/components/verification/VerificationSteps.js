@@ -11,7 +11,7 @@ import {
   needsLongerBefore,
 } from '../../utils/acoustics/verification';
 import { describeWaitingSteps } from '../../utils/wording/verificationSteps';
-import { Button } from '../common/Button';
+import { Button, ButtonRow } from '../common/Button';
 import { PageHeading } from '../common/Headings';
 import { ListCard, ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
@@ -71,9 +71,10 @@ export function WaitingActions({ flow, readings }) {
 
   const isBeforeNeeded = needsLongerBefore(verification, readings);
   return (
-    <>
+    <ButtonRow>
       <Button
-        label="Record new Before"
+        label="New Before"
+        spokenLabel="Record new Before"
         variant={isBeforeNeeded ? 'primary' : 'secondary'}
         onPress={openBefore}
       />
@@ -82,6 +83,6 @@ export function WaitingActions({ flow, readings }) {
         variant={isBeforeNeeded ? 'secondary' : 'primary'}
         onPress={openAfter}
       />
-    </>
+    </ButtonRow>
   );
 }

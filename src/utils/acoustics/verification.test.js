@@ -82,6 +82,13 @@ test('says that the drop may be larger when After is under the microphone floor'
   expect(describeVerification(verification).detail).toMatch(/may be larger/);
 });
 
+test('an uncertain drop is given as a range and not as one figure', () => {
+  expect(describeVerification({ actualDeltaDb: 12, uncertaintyDb: 9 })).toEqual({
+    title: 'It is quieter',
+    detail: expect.stringContaining('from 3 dB to 21 dB'),
+  });
+});
+
 test('a change of calibration changes no comparison of readings', () => {
   const levelsDb = fc.array(fc.integer({ min: 20, max: 90 }), { minLength: 10, maxLength: 10 });
   const offsetsDb = fc.integer({ min: -20, max: 20 });

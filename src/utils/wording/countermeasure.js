@@ -72,10 +72,11 @@ export function describePredictedChange(item) {
   const isWorn = getCountermeasure(item.countermeasureId).target === 'ear';
   const location = isWorn ? 'your ear' : `the ${SURFACE_NAMES[item.position]}`;
   const caption = `Predicted ${formatPrediction(item)} at ${location}`;
+  const isRoomGainSmaller = item.effective && item.position !== 'centre';
   return {
     caption: item.effective ? caption : `Ineffective · ${caption}`,
     title: describePerceivedChange(item.predictedDeltaDb),
-    detail: item.reason,
+    detail: isRoomGainSmaller ? `${item.reason} The room as a whole gains less.` : item.reason,
   };
 }
 
@@ -108,7 +109,8 @@ export function describeWallTypeMismatch(countermeasure, wallClass) {
 
 function getBadgeLabel(item) {
   if (item.effective) return null;
-  return hasPrediction(item) ? 'Ineffective' : 'Not measured';
+  if (hasPrediction(item)) return 'Ineffective';
+  return item.basis === 'microphoneFloor' ? 'Too quiet' : 'Not measured';
 }
 
 /** Returns the texts of a SimulationItem in a list. `badge` and `note` may be null. */

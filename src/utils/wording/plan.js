@@ -1,3 +1,4 @@
+import { getCountermeasure } from '../acoustics/countermeasures';
 import { formatCostRange, formatYen } from './countermeasure';
 import { formatDb, formatList } from './format';
 import { SURFACE_NAMES } from './predictionReason';
@@ -75,6 +76,23 @@ export function describePlan(plan, budgetYen) {
     title: formatList([firstAction, ...otherActions.map(lowerFirstLetter)]),
     detail: `About ${formatList(drops)}.\nCosts ${formatCostRange(plan)}${remainder}.`,
   };
+}
+
+/** Returns `{ label, isPlanned }` badges: that `item` is in `plan`, or which `options` exclude it. */
+export function listPlanBadges(item, plan, { budgetYen, isDrillingAllowed }) {
+  if (!item.effective) return [];
+  if (plan.steps.some((step) => step.countermeasureId === item.countermeasureId)) {
+    return [{ label: 'In your plan', isPlanned: true }];
+  }
+  const { costMinYen, costMaxYen, canFitWithoutDrilling } = getCountermeasure(
+    item.countermeasureId,
+  );
+  return [
+    costMaxYen > budgetYen && (costMinYen > budgetYen ? 'Over budget' : 'May be over budget'),
+    !isDrillingAllowed && !canFitWithoutDrilling && 'Needs drilling',
+  ]
+    .filter(Boolean)
+    .map((label) => ({ label, isPlanned: false }));
 }
 
 /** Returns steps that cost nothing. They carry no figure, because none was ever measured. */

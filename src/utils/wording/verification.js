@@ -12,6 +12,8 @@ import { SURFACE_NAMES } from './predictionReason';
 
 // A larger uncertainty only says that the readings were too short for the source.
 const MAX_SHOWN_UNCERTAINTY_DB = 20;
+// An uncertainty over the smallest noticeable change leaves open how the drop sounds.
+const MAX_PRECISE_UNCERTAINTY_DB = 3;
 
 export const VERDICT_LABELS = {
   improved: 'Quieter',
@@ -67,12 +69,19 @@ export function describeVerification(verification) {
         'Check that the same noise was there both times, and that you stood at the same spot.',
     };
   }
+  const { actualDeltaDb, uncertaintyDb } = verification;
+  if (uncertaintyDb > MAX_PRECISE_UNCERTAINTY_DB) {
+    return {
+      title: 'It is quieter',
+      detail: `The noise varied, so the drop could be anywhere from ${formatDb(actualDeltaDb - uncertaintyDb)} to ${formatDb(actualDeltaDb + uncertaintyDb)}.`,
+    };
+  }
   const floorNote = isAtMicrophoneFloor(verification.after)
     ? ' It is now too quiet for a phone to measure, so the real drop may be larger.'
     : describePredictionError(verification);
   return {
-    title: `It is ${formatDb(verification.actualDeltaDb)} quieter`,
-    detail: `To the ear: ${describePerceivedChange(verification.actualDeltaDb).toLowerCase()}.${floorNote}`,
+    title: `It is ${formatDb(actualDeltaDb)} quieter`,
+    detail: `To the ear: ${describePerceivedChange(actualDeltaDb).toLowerCase()}.${floorNote}`,
   };
 }
 

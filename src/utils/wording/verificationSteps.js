@@ -40,8 +40,8 @@ export function describeWaitingSteps(verification, isBeforeNeeded) {
 }
 
 const PHASE_REMINDERS = {
-  before: 'Nothing should be fitted yet, and the noise should be there.',
-  after: 'Use the same spot as for Before, with the same noise or test sound.',
+  before: 'Measure with the noise there and nothing fitted.',
+  after: 'Same spot and noise as Before.',
 };
 
 export function describeReadingStep(position, phase) {
