@@ -10,6 +10,7 @@ import { createStorage } from '../src/utils/device/storage';
 import { createValueStore } from '../src/utils/valueStore';
 import { createFakeApp, createScenarioStorage } from './createFakeApp';
 import { createFakeClock } from './fakes/clock';
+import { createFakeAccessibility } from './fakes/system';
 import { ScenarioPicker } from './ScenarioPicker';
 import { getScenario } from './scenarios';
 
@@ -27,7 +28,11 @@ if (isTestRun) {
 const clock = isTestRun ? createFakeClock() : createClock();
 const sharedServices = {
   clock,
-  accessibility: createAccessibility(),
+  accessibility: {
+    ...createAccessibility(),
+    // react-native-web has no announcements.
+    ...(Platform.OS === 'web' && { announce: createFakeAccessibility().announce }),
+  },
   ...(Platform.OS === 'android' && { backButton: createBackButton() }),
 };
 const launchStore = createValueStore(null);
