@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createDemoRecords } from '../../dev/demoRecords';
 import { serializeBackup } from '../../src/utils/export/backupFile';
+import { sumValues } from '../../src/utils/statistics';
 import { advanceClock, runAction } from '../support/renderApp';
 
 // Controls that end a flow are pressed less often, so that the walk also gets deep into flows.
@@ -30,10 +31,7 @@ export function findControls() {
 
 export function pickWeighted(random, items, getWeight) {
   const weights = items.map(getWeight);
-  let remainder = random.getUniform(
-    0,
-    weights.reduce((sum, weight) => sum + weight, 0),
-  );
+  let remainder = random.getUniform(0, sumValues(weights));
   return items.find((_, index) => (remainder -= weights[index]) < 0);
 }
 

@@ -33,5 +33,11 @@ export function createDiagnosisFlow({ pressControl, advanceClock }) {
     }
   }
 
-  return { openFirstStep, measureStep, skipSteps, runDiagnosis };
+  /** Goes from Properties to the saved result of the property with `propertyLabel`. */
+  async function openDiagnosis(propertyLabel) {
+    await pressControl(propertyLabel);
+    await pressControl(/out of 100/);
+  }
+
+  return { openDiagnosis, openFirstStep, measureStep, skipSteps, runDiagnosis };
 }

@@ -1,14 +1,12 @@
+import { createDiagnosisFlow } from './diagnosisFlow';
+
 // Steps through a wall test with a driver's `pressControl` and `advanceClock`, for the Jest tests
 // and the browser flows alike.
 
 const SIDE_DURATION_MS = 21000;
 
 export function createLevelDifferenceFlow({ pressControl, advanceClock }) {
-  /** Goes from Properties to the result of the property whose label matches `namePattern`. */
-  async function openDiagnosis(namePattern) {
-    await pressControl(namePattern);
-    await pressControl(/out of 100/);
-  }
+  const { openDiagnosis } = createDiagnosisFlow({ pressControl, advanceClock });
 
   /** Goes from a result to the source side's step. */
   async function startTest(surfaceLabel = 'Wall') {

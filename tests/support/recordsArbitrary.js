@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { TEST_SURFACES } from '../../src/utils/acoustics/levelDifference';
 import { POSITIONS } from '../../src/utils/acoustics/weakPoint';
 import { SURFACES } from '../../src/utils/geometry/surfaceZones';
 import { updateSettings } from '../../src/utils/store/changes';
@@ -39,7 +40,7 @@ const diagnosisArbitrary = fc.record({
   mappedSurfaces: fc.subarray(SURFACES),
   wallTests: fc.array(
     fc.record({
-      surface: fc.constantFrom('wall', 'door', 'window'),
+      surface: fc.constantFrom(...TEST_SURFACES),
       lowestDb: fc.integer({ min: -5, max: 60 }),
       isLowerBound: fc.boolean(),
     }),

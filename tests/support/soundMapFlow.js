@@ -1,13 +1,16 @@
+import { createDiagnosisFlow } from './diagnosisFlow';
+
 // Steps through the sound map with a driver's `pressControl`, `advanceClock` and `hasControl`,
 // so that the Jest tests and the browser flows share one script.
 
 const LONGEST_USUAL_HOLD_MS = 8000;
 
 export function createSoundMapFlow({ pressControl, advanceClock, hasControl }) {
+  const { openDiagnosis } = createDiagnosisFlow({ pressControl, advanceClock });
+
   /** Goes from Properties to the map of the saved diagnosis of `propertyName`. */
   async function openMap(propertyName = 'Park Heights 201') {
-    await pressControl(new RegExp(`^${propertyName}`));
-    await pressControl(/out of 100/);
+    await openDiagnosis(new RegExp(`^${propertyName}`));
     await pressControl('Open AR map');
   }
 

@@ -1,12 +1,15 @@
+import { createDiagnosisFlow } from './diagnosisFlow';
+
 // Steps through the simulator and a verification with a driver's `pressControl` and
 // `advanceClock`, so that the Jest tests and the browser flows share one script.
 
 const STANDARD_CAPTURE_MS = 11000;
 
 export function createVerificationFlow({ pressControl, advanceClock }) {
+  const { openDiagnosis } = createDiagnosisFlow({ pressControl, advanceClock });
+
   async function openSimulator(propertyLabel) {
-    await pressControl(propertyLabel);
-    await pressControl(/out of 100/);
+    await openDiagnosis(propertyLabel);
     await pressControl('Open simulator');
   }
 

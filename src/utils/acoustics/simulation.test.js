@@ -6,6 +6,7 @@ import {
   diagnosisArbitrary,
   TRAFFIC_BANDS,
 } from '../../../tests/support/simulationFixtures';
+import { sumValues } from '../statistics';
 import { getWholeRoomRangeDb, predictDeltaDb } from './attenuation';
 import { getCountermeasure } from './countermeasures';
 import { convertPowerToDb } from './decibels';
@@ -114,7 +115,7 @@ test('marks curtains ineffective when 80% or more of the energy is at 63-250 Hz'
       maxLength: length,
     });
   const splitShare = (weights, share) => {
-    const weightSum = weights.reduce((sum, weight) => sum + weight);
+    const weightSum = sumValues(weights);
     return weights.map((weight) => convertPowerToDb((share * weight) / weightSum));
   };
   const lowShares = fc.double({ min: 0.8, max: 1, noNaN: true });
