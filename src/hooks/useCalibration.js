@@ -6,8 +6,8 @@ import {
   CALIBRATION_DURATION_SEC,
   findCalibrationFault,
 } from '../utils/acoustics/calibration';
-import { createCalibrationFormSchema } from '../utils/calibrationForm';
 import { createPositionAnalyzer } from '../utils/dsp/positionAnalyzer';
+import { createCalibrationFormSchema } from '../utils/forms/calibrationForm';
 import { saveCalibration } from '../utils/store/settingsActions';
 import { useCapture } from './useCapture';
 import { useSave } from './useSave';

@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import {
   MAX_FAILED_TRY_COUNT,
+  STEPS,
   rejectOverloadedReading,
   resolveDisturbance,
-  STEPS,
-} from '../utils/diagnosisSteps';
+} from '../utils/capture/diagnosisSteps';
 import { useCapture } from './useCapture';
 
 function getPhase(captureStatus, result) {

@@ -1,6 +1,6 @@
 import { createContext, useCallback, useRef } from 'react';
 
-import { getRevealOffset } from '../utils/scrollOffset';
+import { getRevealOffset } from '../utils/forms/scrollOffset';
 import { SIZES } from '../utils/theme';
 
 /** Provides useFieldScroll's `revealField` to the fields of a screen. */

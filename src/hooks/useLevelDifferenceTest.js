@@ -1,8 +1,7 @@
 import { useState } from 'react';
 
 import { compareSides } from '../utils/acoustics/levelDifference';
-import { createRecordId } from '../utils/store/records';
-import { formatTimestamp } from '../utils/wording/format';
+import { createRecordId, formatTimestamp } from '../utils/store/records';
 import { useServices } from './useServices';
 
 const INITIAL_STATE = { step: 'setup', sourceResult: null, test: null, errorCode: null };

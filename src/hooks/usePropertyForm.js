@@ -1,6 +1,5 @@
 import { useFormik } from 'formik';
-
-import { propertyFormSchema } from '../utils/propertyForm';
+import { propertyFormSchema } from '../utils/forms/propertyForm';
 
 /** The Formik form of a property's name, room and notes. `onSubmit` receives trimmed values. */
 export function usePropertyForm({ name, roomLabel = '', notes = '' }, onSubmit) {

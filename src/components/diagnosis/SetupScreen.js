@@ -8,7 +8,7 @@ import { useNavigation } from '../../hooks/useNavigation';
 import { usePermission } from '../../hooks/usePermission';
 import { usePropertyForm } from '../../hooks/usePropertyForm';
 import { useServices } from '../../hooks/useServices';
-import { suggestPropertyName } from '../../utils/propertyForm';
+import { suggestPropertyName } from '../../utils/forms/propertyForm';
 import { startDraft } from '../../utils/store/diagnosisActions';
 import { selectProperties } from '../../utils/store/selectors';
 import { Button } from '../common/Button';

@@ -1,4 +1,4 @@
-import { STEP_IDS } from '../../utils/diagnosisSteps';
+import { STEP_IDS } from '../../utils/capture/diagnosisSteps';
 import { formatRt60, POSITION_LABELS } from '../../utils/wording/diagnosis';
 import { formatDb } from '../../utils/wording/format';
 import { AppText } from '../common/AppText';

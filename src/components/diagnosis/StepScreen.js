@@ -6,7 +6,7 @@ import { useLocation, useParams } from 'react-router-native';
 import { useDiagnosis } from '../../hooks/useDiagnosis';
 import { useDiagnosisStep } from '../../hooks/useDiagnosisStep';
 import { useNavigation } from '../../hooks/useNavigation';
-import { REQUIRED_STEP_COUNT, STEP_IDS, STEPS } from '../../utils/diagnosisSteps';
+import { REQUIRED_STEP_COUNT, STEP_IDS, STEPS } from '../../utils/capture/diagnosisSteps';
 import { recordStepResult } from '../../utils/store/diagnosisActions';
 import { LARGE_FONT_SCALE } from '../../utils/theme';
 import { STEP_TEXTS } from '../../utils/wording/diagnosisSteps';

@@ -9,7 +9,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLiveState } from '../../hooks/useCapture';
 import { useDiagnosis } from '../../hooks/useDiagnosis';
 import { useRingSize } from '../../hooks/useRingSize';
-import { STEPS } from '../../utils/diagnosisSteps';
+import { STEPS } from '../../utils/capture/diagnosisSteps';
 import { selectSettings } from '../../utils/store/selectors';
 import {
   describeHeardKnock,

@@ -6,8 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRingSize } from '../../hooks/useRingSize';
 import { MAX_PLAYBACK_SEC, useTestSound } from '../../hooks/useTestSound';
-import { formatCount } from '../../utils/wording/format';
-import { formatDuration } from '../../utils/wording/meter';
+import { formatCount, formatDuration } from '../../utils/wording/format';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ValueRing } from '../common/CaptureRing';

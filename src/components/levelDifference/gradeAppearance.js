@@ -1,5 +1,5 @@
 import { classifyInsulation } from '../../utils/acoustics/insulationGrade';
-import { SURFACE_ICONS } from '../soundMap/surfaceIcons';
+import { SURFACE_ICONS } from '../common/surfaceIcons';
 
 const CLASS_TONES = { good: 'success', fair: 'warning', poor: 'danger', inconclusive: 'neutral' };
 

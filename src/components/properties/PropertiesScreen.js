@@ -6,7 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useNavigation } from '../../hooks/useNavigation';
 import { useServices } from '../../hooks/useServices';
-import { getLatestDiagnosis, sortPropertySummaries } from '../../utils/propertyList';
+import { getLatestDiagnosis, sortPropertySummaries } from '../../utils/store/propertyList';
 import { sortOrderChanged } from '../../utils/store/propertyListSlice';
 import { selectPropertySummaries, selectSortOrder } from '../../utils/store/selectors';
 import { SIZES } from '../../utils/theme';

@@ -12,7 +12,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { getPeriod, HOURS, NOISE_LIMITS, wrapHour } from '../../utils/acoustics/noiseLimits';
 import { selectSettings } from '../../utils/store/selectors';
 import { savePeriodHours } from '../../utils/store/settingsActions';
-import { formatHour } from '../../utils/wording/settings';
+import { formatHour } from '../../utils/wording/format';
 import { AppText } from '../common/AppText';
 import { Button, ButtonRow } from '../common/Button';
 import { Dialog } from '../common/Dialog';

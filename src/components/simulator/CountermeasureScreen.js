@@ -14,11 +14,11 @@ import {
 import { POSITION_LABELS } from '../../utils/wording/diagnosis';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import { ConclusionCard } from '../common/ConclusionCard';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { BeforeAfterChart } from '../verification/BeforeAfterChart';
 import { StartVerificationFooter } from '../verification/StartVerificationFooter';
-import { ConclusionCard } from './ConclusionCard';
 import { CountermeasureFacts } from './CountermeasureFacts';
 
 /** A measure aimed at another path leaves the reading at its own position as it is. */

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { describePlan, formatPlanCaption } from '../../utils/wording/plan';
 import { Button } from '../common/Button';
+import { ConclusionCard } from '../common/ConclusionCard';
 import { Row } from '../common/Row';
-import { ConclusionCard } from './ConclusionCard';
 
 /** The plan, with a button to each of its measures or, without an intrusion path, to the map. */
 export function PlanCard({ plan, options, onOpenCountermeasure, onOpenMap }) {

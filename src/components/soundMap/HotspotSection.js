@@ -12,9 +12,9 @@ import { SectionHeading } from '../common/Headings';
 import { IconButton } from '../common/IconButton';
 import { IconTile } from '../common/IconTile';
 import { Row } from '../common/Row';
+import { SURFACE_ICONS } from '../common/surfaceIcons';
 import { TextPair } from '../common/TextPair';
 import { MapFinding, MapLegend } from './MapFinding';
-import { SURFACE_ICONS } from './surfaceIcons';
 import { SurfacePlan } from './SurfacePlan';
 
 const PLAN_HEIGHT = 230;

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useCameraViewport } from '../../hooks/useCameraViewport';
 import { useMapDraft } from '../../hooks/useMapDraft';
 import { useNavigation } from '../../hooks/useNavigation';
 import { useServices } from '../../hooks/useServices';
@@ -19,12 +20,12 @@ import { Badge } from '../common/Badge';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Row } from '../common/Row';
+import { SURFACE_ICONS } from '../common/surfaceIcons';
 import { MapPrompt, MapSheet } from './MapSheet';
-import { MapStage, PlanPanel, useCameraViewport } from './MapStage';
+import { MapStage, PlanPanel } from './MapStage';
 import { MarkStep } from './MarkStep';
 import { ReviewStep } from './ReviewStep';
 import { SpotStep } from './SpotStep';
-import { SURFACE_ICONS } from './surfaceIcons';
 import { SweepStep } from './SweepStep';
 
 const STEP_COMPONENTS = {

@@ -25,8 +25,8 @@ import { IconTile } from '../common/IconTile';
 import { ListCard, ListRow } from '../common/ListRow';
 import { Row } from '../common/Row';
 import { Screen } from '../common/Screen';
+import { SURFACE_ICONS } from '../common/surfaceIcons';
 import { TextPair } from '../common/TextPair';
-import { SURFACE_ICONS } from './surfaceIcons';
 import { SweepDrawing } from './SweepDrawing';
 
 function SurfaceOption({ surface, isSelected, onPress }) {

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useCameraViewport } from '../../hooks/useCameraViewport';
 import { useLiveState } from '../../hooks/useCapture';
 import { useTheme } from '../../hooks/useTheme';
 import { projectPoints } from '../../utils/geometry/projection';
@@ -10,32 +11,8 @@ import { Row } from '../common/Row';
 import { AnchoredView, getMarkers, MarkerLayer } from './SpotMarker';
 import { SurfacePlan } from './SurfacePlan';
 
-// The preview is the size of the window, raised by this share of it so that its centre clears the sheet.
-const VIEWPORT_RAISE_RATIO = 0.19;
 const CAMERA_MARKER_SIZE = 26;
-// From this far out, the camera sees enough of the surface to place markers on it.
-const MIN_PULL_BACK_M = 0.5;
 const UNKNOWN_STAGE_SIZE = { width: 0, height: 0 };
-
-/** Returns the frame that the camera preview and its markers share. */
-export function useCameraViewport() {
-  const { width, height } = useWindowDimensions();
-  return {
-    position: 'absolute',
-    left: 0,
-    top: -Math.round(VIEWPORT_RAISE_RATIO * height),
-    width,
-    height,
-  };
-}
-
-/** Returns whether the phone is tracked, and well clear of every spot of `map`. */
-export function useIsPulledBack(poseStore, map) {
-  const surfaceDepthM = Math.max(0, ...map.spots.map(({ position }) => position[2]));
-  return useLiveState(poseStore, ({ microphonePosition }) =>
-    Boolean(microphonePosition && microphonePosition[2] > surfaceDepthM + MIN_PULL_BACK_M),
-  );
-}
 
 /** The markers of `map`, anchored in the camera view, and optionally a reticle at its centre. */
 export function CameraOverlay({ map, poseStore, targetIndex, hasReticle = false }) {

@@ -6,7 +6,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useCameraViewport } from '../../hooks/useCameraViewport';
 import { useDiagnosis } from '../../hooks/useDiagnosis';
+import { useIsPulledBack } from '../../hooks/useIsPulledBack';
 import { useNavigation } from '../../hooks/useNavigation';
 import { useSave } from '../../hooks/useSave';
 import { useToast } from '../../hooks/useToast';
@@ -21,7 +23,7 @@ import { ErrorNotice } from '../common/ErrorNotice';
 import { IconButton } from '../common/IconButton';
 import { MapFinding, MapLegend } from './MapFinding';
 import { MapSheet } from './MapSheet';
-import { CameraOverlay, MapStage, PlanPanel, useCameraViewport, useIsPulledBack } from './MapStage';
+import { CameraOverlay, MapStage, PlanPanel } from './MapStage';
 
 const ZOOM_STEP_RATIO = 1.12;
 

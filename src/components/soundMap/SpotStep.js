@@ -3,6 +3,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useDispatch } from 'react-redux';
 
 import { useLiveState } from '../../hooks/useCapture';
+import { useIsPulledBack } from '../../hooks/useIsPulledBack';
 import { useMapCapture } from '../../hooks/useMapCapture';
 import { getSurfaceOutline, getZone } from '../../utils/geometry/surfaceZones';
 import { recordHold, skipCandidate } from '../../utils/soundMap/mapDraft';
@@ -11,7 +12,7 @@ import { getSpotPrompt, HOLD_PROMPTS } from '../../utils/wording/soundMapSteps';
 import { Button, ButtonRow } from '../common/Button';
 import { CaptureNotice } from '../common/CaptureNotice';
 import { HoldRing, MapPrompt, MapSheet } from './MapSheet';
-import { CameraOverlay, MapStage, PlanPanel, useIsPulledBack } from './MapStage';
+import { CameraOverlay, MapStage, PlanPanel } from './MapStage';
 
 /** One hold at the spot that `step` names: a marked spot, a candidate or the comparison. */
 export function SpotStep({ draft, step, map, tracking, hasCamera, isDialogOpen, controls }) {

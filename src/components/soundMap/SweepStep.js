@@ -5,6 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useDispatch } from 'react-redux';
 
 import { useLiveState } from '../../hooks/useCapture';
+import { useIsPulledBack } from '../../hooks/useIsPulledBack';
 import { useSweep } from '../../hooks/useSweep';
 import { MIN_SPOT_COUNT } from '../../utils/acoustics/hotspots';
 import { canCloseLoop, closeLoop, finishSpots } from '../../utils/soundMap/mapDraft';
@@ -13,7 +14,7 @@ import { Button, ButtonRow } from '../common/Button';
 import { PermissionNotice } from '../common/PermissionNotice';
 import { MapLegend } from './MapFinding';
 import { HoldRing, MapPrompt, MapSheet } from './MapSheet';
-import { CameraOverlay, MapStage, PlanPanel, useIsPulledBack } from './MapStage';
+import { CameraOverlay, MapStage, PlanPanel } from './MapStage';
 
 // The statuses without a hold, and so without a level to show.
 const STATUS_ICONS = { moving: Move, measured: Check, notUpright: Smartphone, pulledBack: Move };

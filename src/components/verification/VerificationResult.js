@@ -18,11 +18,11 @@ import { describeReading } from '../../utils/wording/verificationSteps';
 import { AppText } from '../common/AppText';
 import { Button, ButtonRow } from '../common/Button';
 import { Card } from '../common/Card';
+import { ConclusionCard } from '../common/ConclusionCard';
 import { Disclaimer } from '../common/Disclaimer';
 import { ListCard, ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { StatRow } from '../common/StatRow';
-import { ConclusionCard } from '../simulator/ConclusionCard';
 import { BeforeAfterChart } from './BeforeAfterChart';
 
 /** A verification that has both readings. */

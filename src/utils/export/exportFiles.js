@@ -1,4 +1,4 @@
-import { formatTimestamp } from '../wording/format';
+import { formatTimestamp } from '../store/records';
 import { serializeBackup } from './backupFile';
 import { createFileName } from './fileNames';
 import { buildReadingsCsv } from './readingsCsv';

@@ -1,4 +1,3 @@
-import { formatTimestamp } from '../wording/format';
 import { removeDiagnoses, replaceDiagnosisChildren } from './changes';
 import {
   applyStepResult,
@@ -9,6 +8,7 @@ import {
 } from './draft';
 import { draftDiscarded, draftReplaced } from './draftSlice';
 import { commitChange } from './persistence';
+import { formatTimestamp } from './records';
 import { selectDiagnosis, selectDraft, selectSettings } from './selectors';
 
 /** Starts a draft for the stored `property`, or for new `propertyValues`. Returns its id. */

@@ -1,6 +1,6 @@
-import { formatTimestamp } from '../wording/format';
 import { removeProperty, upsertRecord } from './changes';
 import { commitChange } from './persistence';
+import { formatTimestamp } from './records';
 
 export function saveProperty(property) {
   return (dispatch, getState, { clock }) =>

@@ -88,3 +88,8 @@ export function assertRecordsValid(records, validRecords = EMPTY_RECORDS) {
     assertParentsExist(records, name, 'diagnosisId', diagnosisIds),
   );
 }
+
+/** Formats epoch milliseconds as the ISO timestamp that records store. */
+export function formatTimestamp(epochMs) {
+  return new Date(epochMs).toISOString();
+}

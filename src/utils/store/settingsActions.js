@@ -1,9 +1,8 @@
 import { discardMap } from '../soundMap/mapDraft';
-import { formatTimestamp } from '../wording/format';
 import { updateSettings } from './changes';
 import { draftDiscarded } from './draftSlice';
 import { commitChange } from './persistence';
-import { EMPTY_RECORDS } from './records';
+import { EMPTY_RECORDS, formatTimestamp } from './records';
 import { DEFAULT_SETTINGS } from './schemas/settings';
 
 function saveSettings(settings) {

@@ -1,8 +1,8 @@
 import { createVerificationFields } from '../acoustics/verification';
-import { formatTimestamp } from '../wording/format';
 import { removeRecord, upsertRecord } from './changes';
 import { saveDraft } from './diagnosisActions';
 import { commitChange } from './persistence';
+import { formatTimestamp } from './records';
 
 export function saveVerification(verification) {
   return commitChange((records) => upsertRecord(records, 'verifications', verification));

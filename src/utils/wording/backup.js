@@ -1,5 +1,4 @@
-import { formatCount, formatDateTime, formatList } from './format';
-import { formatHour } from './settings';
+import { formatCount, formatDateTime, formatHour, formatList } from './format';
 
 const MAX_NAMED_PROPERTY_COUNT = 3;
 

@@ -35,11 +35,6 @@ export function formatList(items) {
   return `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }
 
-/** Formats epoch milliseconds as the ISO timestamp that records store. */
-export function formatTimestamp(epochMs) {
-  return new Date(epochMs).toISOString();
-}
-
 /** Formats a timestamp as "9 Jan", with its year unless that is the year of `nowMs`. */
 export function formatShortDate(timestamp, nowMs) {
   return isSameYear(timestamp, nowMs) ? format(timestamp, 'd MMM') : formatDate(timestamp);
@@ -55,4 +50,18 @@ export function formatTime(timestamp) {
 
 export function formatDateTime(timestamp) {
   return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
+}
+
+/** Formats a duration such as "0:07" or "1:02:03". */
+export function formatDuration(durationSec) {
+  const wholeSec = Math.floor(durationSec);
+  const hours = Math.floor(wholeSec / 3600);
+  const minutes = Math.floor(wholeSec / 60) % 60;
+  const padNumber = (value) => String(value).padStart(2, '0');
+  return `${hours > 0 ? `${hours}:${padNumber(minutes)}` : minutes}:${padNumber(wholeSec % 60)}`;
+}
+
+/** Formats an hour such as "06:00". */
+export function formatHour(hour) {
+  return `${String(hour).padStart(2, '0')}:00`;
 }

@@ -1,6 +1,6 @@
 import { OCTAVE_CENTRES_HZ } from '../acoustics/bands';
 import { classifyNoiseLevel, NOISE_LIMITS } from '../acoustics/noiseLimits';
-import { formatNumber } from './format';
+import { formatDuration, formatNumber } from './format';
 
 const UNKNOWN_TEXT = '–';
 const MIN_SOURCE_CONFIDENCE = 0.4;
@@ -43,15 +43,6 @@ export function describeLimits(period) {
   const { quietMaxDb, moderateMaxDb } = NOISE_LIMITS[period];
   const periodText = period === 'day' ? 'By day' : 'At night';
   return `${periodText}, quiet is up to ${quietMaxDb} dB and loud is over ${moderateMaxDb} dB. These limits are for outdoors; in a room, much less can disturb you.`;
-}
-
-/** Formats a duration such as "0:07" or "1:02:03". */
-export function formatDuration(durationSec) {
-  const wholeSec = Math.floor(durationSec);
-  const hours = Math.floor(wholeSec / 3600);
-  const minutes = Math.floor(wholeSec / 60) % 60;
-  const padNumber = (value) => String(value).padStart(2, '0');
-  return `${hours > 0 ? `${hours}:${padNumber(minutes)}` : minutes}:${padNumber(wholeSec % 60)}`;
 }
 
 /** Formats a level that may be unknown. A plus sign marks a lower bound. */

@@ -1,5 +1,6 @@
 import { getMeterReading } from '../acoustics/meterReading';
-import { formatDuration, getHeadline, getRunStatistics, getSourceWording } from './meter';
+import { formatDuration } from './format';
+import { getHeadline, getRunStatistics, getSourceWording } from './meter';
 
 const LIVE_STATE = {
   levelDb: 60,

@@ -16,11 +16,6 @@ export const CALIBRATION_FAULT_TEXTS = {
   },
 };
 
-/** Formats an hour such as "06:00". */
-export function formatHour(hour) {
-  return `${String(hour).padStart(2, '0')}:00`;
-}
-
 /** Returns "Uncalibrated", or the offset such as "+3 dB". */
 export function formatCalibration({ calibratedAt, calibrationOffsetDb }) {
   return calibratedAt ? formatSignedDb(calibrationOffsetDb) : 'Uncalibrated';

@@ -1,5 +1,4 @@
 import * as fc from 'fast-check';
-
 import { parseTypedLevelDb } from './typedNumber';
 
 test.each(['55.5', '55,5', '５５．５', ' 55.5 dB', '55.5dBA', '55.5 dB(A)'])(

@@ -1,6 +1,6 @@
 import { object, string } from 'yup';
 
-import { isWithinTextLimit, PROPERTY_TEXT_LIMITS } from './store/schemas/property';
+import { isWithinTextLimit, PROPERTY_TEXT_LIMITS } from '../store/schemas/property';
 
 function createTextField(limit) {
   return string()

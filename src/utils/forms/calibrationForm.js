@@ -1,7 +1,7 @@
 import { number, object } from 'yup';
 
-import { calculateCalibrationOffsetDb } from './acoustics/calibration';
-import { MAX_CALIBRATION_OFFSET_DB } from './store/schemas/fields';
+import { calculateCalibrationOffsetDb } from '../acoustics/calibration';
+import { MAX_CALIBRATION_OFFSET_DB } from '../store/schemas/fields';
 import { parseTypedLevelDb } from './typedNumber';
 
 /** Returns the schema of the calibration entry. It casts the typed `referenceDb` to a number. */

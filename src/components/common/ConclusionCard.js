@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
+import { AppText } from './AppText';
+import { Card } from './Card';
 
 /** The answer that opens a screen. It is filled with the accent colour when `isPositive`. */
 export function ConclusionCard({ caption, title, detail, isPositive, children }) {

@@ -1,7 +1,7 @@
-import { createClapAnalyzer } from './dsp/clapAnalyzer';
-import { getDisturbanceThresholdDb } from './dsp/disturbance';
-import { createKnockAnalyzer } from './dsp/knockAnalyzer';
-import { createPositionAnalyzer } from './dsp/positionAnalyzer';
+import { createClapAnalyzer } from '../dsp/clapAnalyzer';
+import { getDisturbanceThresholdDb } from '../dsp/disturbance';
+import { createKnockAnalyzer } from '../dsp/knockAnalyzer';
+import { createPositionAnalyzer } from '../dsp/positionAnalyzer';
 
 const POSITION_STEP = {
   createAnalyzer: createPositionAnalyzer,
