@@ -63,6 +63,11 @@ export const TONE_COLOR_NAMES = {
   danger: { foreground: 'danger', background: 'dangerMuted' },
 };
 
+/** Returns the name of the colour of `grade`, which is null for an unfinished diagnosis. */
+export function getGradeColorName(grade) {
+  return grade ? `grade${grade}` : 'textMuted';
+}
+
 export const FONT_FAMILIES = {
   medium: 'Manrope_500Medium',
   bold: 'Manrope_700Bold',

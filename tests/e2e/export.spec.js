@@ -29,13 +29,6 @@ async function openReport(app, page, label = 'Share report') {
   return reportPromise;
 }
 
-function setBehaviour(page, serviceName, behaviour) {
-  return page.evaluate(
-    ([name, values]) => Object.assign(hushgrade.services[name].behaviour, values),
-    [serviceName, behaviour],
-  );
-}
-
 test('a backup moves every property to an empty phone', async ({ app, page }) => {
   await app.openApp('demo');
   await app.pressControl('Settings');
@@ -49,7 +42,7 @@ test('a backup moves every property to an empty phone', async ({ app, page }) =>
   await expect(page.getByLabel('Properties: +4')).toBeVisible();
   await app.checkScreen('restore-preview');
 
-  await setBehaviour(page, 'storage', { writeFailureCount: 1 });
+  await app.setBehaviour('storage', { writeFailureCount: 1 });
   await app.pressControl('Restore');
   await expect(page.getByText('Could not save; try again')).toBeVisible();
   await app.checkScreen('restore-save-failed');
@@ -94,7 +87,7 @@ test('each refused file names its cause', async ({ app, page }) => {
     await expect(page.getByText(title)).toBeVisible();
     await app.pressControl('OK');
   }
-  await setBehaviour(page, 'fileSystem', { failureCount: 1 });
+  await app.setBehaviour('fileSystem', { failureCount: 1 });
   await pickFile(page, BACKUP_TEXT);
   await expect(page.getByText('Could not open this file')).toBeVisible();
   await app.checkScreen('restore-refused');
@@ -103,14 +96,14 @@ test('each refused file names its cause', async ({ app, page }) => {
 test('the CSV shows its progress and a failure, and then downloads', async ({ app, page }) => {
   await app.openApp('demo');
   await app.pressControl('Settings');
-  await setBehaviour(page, 'fileSystem', { delayMs: 1000, failureCount: 1 });
+  await app.setBehaviour('fileSystem', { delayMs: 1000, failureCount: 1 });
   await pressRow(page, /^Export readings/);
   await app.checkScreen('export-busy');
   await app.advanceClock(1000);
   await expect(page.getByText('Could not share the readings')).toBeVisible();
   await app.checkScreen('export-failed');
   await app.pressControl('OK');
-  await setBehaviour(page, 'fileSystem', { delayMs: 0 });
+  await app.setBehaviour('fileSystem', { delayMs: 0 });
   expect(await downloadText(page, /^Export readings/)).toMatch(/^\uFEFF"Property".*"洋室 6畳"/s);
 });
 
@@ -118,7 +111,7 @@ test('the result shows a failed print, and then shares its report', async ({ app
   await app.openApp('demo');
   await pressRow(page, /^Maison Koenji 302/);
   await pressRow(page, /grade A/i);
-  await setBehaviour(page, 'printer', { failureCount: 1 });
+  await app.setBehaviour('printer', { failureCount: 1 });
   await app.pressControl('Share report');
   await app.checkScreen('report-notes');
   await app.pressControl('Share without notes');

@@ -37,6 +37,12 @@ function createAppDriver(page, isScreenshotRun) {
     pressBack: () => page.evaluate(() => hushgrade.services.backButton.pressBack()),
     setAppState: (status) =>
       page.evaluate((value) => hushgrade.services.appState.setStatus(value), status),
+    /** Assigns `values` to the `behaviour` of the fake service `serviceName`. */
+    setBehaviour: (serviceName, values) =>
+      page.evaluate(
+        ([name, changes]) => Object.assign(hushgrade.services[name].behaviour, changes),
+        [serviceName, values],
+      ),
     restartApp: () => page.evaluate(() => hushgrade.restartApp()),
     /** Checks the screen with axe-core and, in `npm run screenshots`, saves it as `name`. */
     async checkScreen(name) {

@@ -52,7 +52,7 @@ test('a failed load offers Retry', async ({ app, page }) => {
 
 test('a slow load shows a spinner, and then every property', async ({ app, page }) => {
   await app.openApp('demo');
-  await page.evaluate(() => (hushgrade.services.storage.behaviour.readDelayMs = 6000));
+  await app.setBehaviour('storage', { readDelayMs: 6000 });
   await app.restartApp();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await app.checkScreen('loading');

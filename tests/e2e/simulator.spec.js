@@ -10,10 +10,6 @@ async function openWaitingVerification(app, scenarioId = 'demo') {
   await app.pressControl(/^Soundproof curtains, Waiting/);
 }
 
-function failNextWrite(page) {
-  return page.evaluate(() => (hushgrade.services.storage.behaviour.writeFailureCount = 1));
-}
-
 test('the plan follows the budget and the drilling switch', async ({ app, page }) => {
   await app.openApp('demo');
   await createVerificationFlow(app).openSimulator(STREET_PROPERTY);
@@ -59,7 +55,7 @@ test('a silent, unsaved room gets no figure and can still be verified', async ({
   await expect(page.getByText('Nothing to buy for now')).toBeVisible();
   await app.checkScreen('simulator-too-quiet');
   await app.pressControl(/^Solid door/);
-  await failNextWrite(page);
+  await app.setBehaviour('storage', { writeFailureCount: 1 });
   await app.pressControl('Start verification');
   await expect(page.getByText('Could not save; try again')).toBeVisible();
   await app.checkScreen('countermeasure-unrecorded-save-failed');

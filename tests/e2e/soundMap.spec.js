@@ -72,12 +72,12 @@ test('a sweep survives lost tracking, an interruption and a camera error', async
   await flow.openMap();
   await flow.startMap({ surface: 'Door' });
   await flow.runSweep(30000);
-  await page.evaluate(() => (hushgrade.services.poseSource.behaviour.isStalled = true));
+  await app.setBehaviour('poseSource', { isStalled: true });
   await app.advanceClock(1000);
   await expect(page.getByText('Tracking lost')).toBeVisible();
   await app.checkScreen('map-tracking-lost');
 
-  await page.evaluate(() => (hushgrade.services.poseSource.behaviour.isStalled = false));
+  await app.setBehaviour('poseSource', { isStalled: false });
   await app.advanceClock(3000);
   await app.pressControl('I’m back at the start');
   await app.advanceClock(1000);
@@ -99,7 +99,7 @@ test('a failed save keeps a map that replaces an earlier one', async ({ app, flo
   await app.openApp('demo');
   await flow.openMap('Maison Koenji 302');
   await flow.mapGrid('Window');
-  await page.evaluate(() => (hushgrade.services.storage.behaviour.writeFailureCount = 1));
+  await app.setBehaviour('storage', { writeFailureCount: 1 });
   await app.pressControl('Replace earlier map');
   await expect(page.getByText('Could not save; try again')).toBeVisible();
   await app.checkScreen('map-save-failed');

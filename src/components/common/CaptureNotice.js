@@ -1,7 +1,5 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-
 import { INTERRUPTION_MESSAGES } from '../../utils/wording/capture';
-import { Notice } from './Notice';
+import { FaultNotice } from './FaultNotice';
 import { PermissionNotice } from './PermissionNotice';
 
 /** Explains a denied or interrupted `capture` from useCapture, and is empty otherwise. */
@@ -9,12 +7,9 @@ export function CaptureNotice({ capture }) {
   if (capture.status === 'denied') return <PermissionNotice permission="microphone" />;
   if (capture.status !== 'interrupted') return null;
   return (
-    <Notice
-      tone="warning"
-      icon={TriangleAlert}
+    <FaultNotice
       title="Measurement interrupted"
       message={INTERRUPTION_MESSAGES[capture.interruptionReason]}
-      isAnnounced
     />
   );
 }

@@ -30,6 +30,19 @@ export function ValueRing({ label, progress, valueText, caption, size = 190 }) {
   );
 }
 
+/** The ring of a capture that has not started. */
+export function ReadyRing({ durationSec, size }) {
+  return (
+    <ValueRing
+      label="Not started"
+      progress={0}
+      valueText={String(durationSec)}
+      caption="seconds"
+      size={size}
+    />
+  );
+}
+
 /**
  * The live level and progress of a running capture. Its spoken label is constant, so that a
  * screen reader stays silent while the microphone measures.

@@ -1,9 +1,10 @@
+import { getGradeColorName } from '../../utils/theme';
 import { AppText } from './AppText';
 import { ProgressRing } from './ProgressRing';
 
 /** A small ring that shows `score` around its `grade`. Both are null for an unfinished diagnosis. */
 export function GradeRing({ score, grade, size = 54 }) {
-  const color = grade ? `grade${grade}` : 'textMuted';
+  const color = getGradeColorName(grade);
   return (
     <ProgressRing
       accessible

@@ -1,6 +1,4 @@
-import AppWindow from 'lucide-react-native/icons/app-window';
 import BrickWall from 'lucide-react-native/icons/brick-wall';
-import DoorClosed from 'lucide-react-native/icons/door-closed';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -10,13 +8,9 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { ListCard, ListRow } from '../common/ListRow';
+import { SURFACE_ICONS } from '../common/surfaceIcons';
 
-const WEAK_POINT_ICONS = {
-  window: AppWindow,
-  wall: BrickWall,
-  door: DoorClosed,
-  unknown: ScanSearch,
-};
+const WEAK_POINT_ICONS = { ...SURFACE_ICONS, unknown: ScanSearch };
 
 // The width that one character of a finding's value needs across all three cards.
 const WIDTH_PER_CHARACTER = 44;

@@ -4,12 +4,13 @@ import Svg, { Path } from 'react-native-svg';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useTheme } from '../../hooks/useTheme';
 import { buildGaugePath, GAUGE_SIZE, GAUGE_THICKNESS } from '../../utils/charts/scoreGauge';
+import { getGradeColorName } from '../../utils/theme';
 import { AppText } from '../common/AppText';
 
 export function ScoreGauge({ score, grade }) {
   const { colors } = useTheme();
   const shownScore = useAnimatedNumber(score ?? 0, { initialValue: 0 });
-  const color = grade ? `grade${grade}` : 'textMuted';
+  const color = getGradeColorName(grade);
   const strokeProps = { fill: 'none', strokeWidth: GAUGE_THICKNESS, strokeLinecap: 'round' };
   return (
     <View

@@ -1,6 +1,7 @@
 import { STEP_IDS } from '../../utils/capture/diagnosisSteps';
-import { formatRt60, POSITION_LABELS } from '../../utils/wording/diagnosis';
+import { formatRt60 } from '../../utils/wording/diagnosis';
 import { formatDb } from '../../utils/wording/format';
+import { POSITION_LABELS } from '../../utils/wording/locations';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { SectionHeading } from '../common/Headings';

@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import Ear from 'lucide-react-native/icons/ear';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -20,7 +19,8 @@ import {
 import { formatNumber } from '../../utils/wording/format';
 import { Badge } from '../common/Badge';
 import { CaptureNotice } from '../common/CaptureNotice';
-import { CaptureRing, ValueRing } from '../common/CaptureRing';
+import { CaptureRing, ReadyRing, ValueRing } from '../common/CaptureRing';
+import { FaultNotice } from '../common/FaultNotice';
 import { Notice } from '../common/Notice';
 import { Row } from '../common/Row';
 import { DecayCard } from './DecayCard';
@@ -87,17 +87,7 @@ export function StepStatus({ stepId, step }) {
   switch (phase) {
     case 'ready':
       return (
-        <RingLayout
-          ring={
-            <ValueRing
-              label="Not started"
-              progress={0}
-              valueText={String(maxDurationSec)}
-              caption="seconds"
-              size={ringSize}
-            />
-          }
-        >
+        <RingLayout ring={<ReadyRing durationSec={maxDurationSec} size={ringSize} />}>
           <Badge label="Start when you are in place" />
         </RingLayout>
       );
@@ -123,14 +113,7 @@ export function StepStatus({ stepId, step }) {
         />
       );
     case 'failed':
-      return (
-        <Notice
-          tone="warning"
-          icon={TriangleAlert}
-          isAnnounced
-          {...describeStepFailure(stepId, result.errorCode)}
-        />
-      );
+      return <FaultNotice {...describeStepFailure(stepId, result.errorCode)} />;
     default:
       return <CaptureNotice capture={capture} />;
   }

@@ -9,8 +9,8 @@ import {
   formatBandDifference,
   formatInsulationGrade,
   LEVEL_DIFFERENCE_LIMITS,
-  TEST_SURFACE_LABELS,
 } from '../../utils/wording/levelDifference';
+import { SURFACE_LABELS } from '../../utils/wording/locations';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { SectionHeading } from '../common/Headings';
@@ -41,9 +41,7 @@ function GradeCard({ grade, surface }) {
     <Card color={background} style={styles.gradeCard}>
       <Row>
         <Column>
-          <AppText variant="captionStrong">
-            {TEST_SURFACE_LABELS[surface]} · estimated grade
-          </AppText>
+          <AppText variant="captionStrong">{SURFACE_LABELS[surface]} · estimated grade</AppText>
           <AppText variant="title" color={foreground}>
             {formatInsulationGrade(grade)}
           </AppText>

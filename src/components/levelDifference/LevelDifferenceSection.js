@@ -5,8 +5,8 @@ import { estimateInsulationGrade } from '../../utils/acoustics/insulationGrade';
 import {
   describeInsulationGrade,
   formatInsulationGrade,
-  TEST_SURFACE_LABELS,
 } from '../../utils/wording/levelDifference';
+import { SURFACE_LABELS } from '../../utils/wording/locations';
 import { SectionHeading } from '../common/Headings';
 import { ListCard, ListRow } from '../common/ListRow';
 import { getGradeAppearance } from './gradeAppearance';
@@ -24,7 +24,7 @@ export function LevelDifferenceSection({ diagnosis: { id, levelDifferenceTests }
             <ListRow
               key={test.id}
               icon={getGradeAppearance(grade, test.surface).icon}
-              title={`${TEST_SURFACE_LABELS[test.surface]} · ${formatInsulationGrade(grade)}`}
+              title={`${SURFACE_LABELS[test.surface]} · ${formatInsulationGrade(grade)}`}
               message={describeInsulationGrade(grade, test.surface).summary}
               onPress={() => pushRoute(`/diagnoses/${id}/wall-tests/${test.id}`)}
             />

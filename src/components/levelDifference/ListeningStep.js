@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Mic from 'lucide-react-native/icons/mic';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
 import { useCapture } from '../../hooks/useCapture';
@@ -15,9 +14,9 @@ import {
 import { Badge } from '../common/Badge';
 import { Button, ButtonRow } from '../common/Button';
 import { CaptureNotice } from '../common/CaptureNotice';
-import { CaptureRing, ValueRing } from '../common/CaptureRing';
+import { CaptureRing, ReadyRing } from '../common/CaptureRing';
+import { FaultNotice } from '../common/FaultNotice';
 import { PageHeading } from '../common/Headings';
-import { Notice } from '../common/Notice';
 import { PartitionDrawing } from './PartitionDrawing';
 import { StepFrame } from './StepFrame';
 
@@ -61,13 +60,7 @@ function ListeningStatus({ side, capture }) {
   }
   return (
     <>
-      <ValueRing
-        label="Not started"
-        progress={0}
-        valueText={String(SIDE_DURATION_SEC)}
-        caption="seconds"
-        size={ringSize}
-      />
+      <ReadyRing durationSec={SIDE_DURATION_SEC} size={ringSize} />
       {side === 'source' ? (
         <Badge label="Start when you are in place" style={styles.hint} />
       ) : (
@@ -97,14 +90,7 @@ export function ListeningStep({ flow, onClose }) {
     >
       <PageHeading {...describeListeningStep(side, surface)} />
       <CaptureNotice capture={capture} />
-      {errorCode && (
-        <Notice
-          tone="warning"
-          icon={TriangleAlert}
-          isAnnounced
-          {...describeListeningFault(errorCode, side)}
-        />
-      )}
+      {errorCode && <FaultNotice {...describeListeningFault(errorCode, side)} />}
       <PartitionDrawing surface={surface} side={side} />
       {!hasFailed && capture.status !== 'denied' && (
         <ListeningStatus side={side} capture={capture} />

@@ -2,8 +2,8 @@ import Play from 'lucide-react-native/icons/play';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 
 import { TEST_SURFACES } from '../../utils/acoustics/levelDifference';
-import { TEST_SURFACE_LABELS } from '../../utils/wording/levelDifference';
 import { SURFACE_PLACEMENTS } from '../../utils/wording/levelDifferenceSteps';
+import { SURFACE_LABELS } from '../../utils/wording/locations';
 import { Button } from '../common/Button';
 import { ChipGroup } from '../common/Chip';
 import { PageHeading } from '../common/Headings';
@@ -14,7 +14,7 @@ import { StepFrame } from './StepFrame';
 
 const SURFACE_OPTIONS = TEST_SURFACES.map((value) => ({
   value,
-  label: TEST_SURFACE_LABELS[value],
+  label: SURFACE_LABELS[value],
 }));
 
 export function SetupStep({ flow, onClose }) {

@@ -1,6 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Scale from 'lucide-react-native/icons/scale';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -12,6 +11,7 @@ import { CALIBRATION_FAULT_TEXTS } from '../../utils/wording/settings';
 import { CaptureNotice } from '../common/CaptureNotice';
 import { CaptureRing } from '../common/CaptureRing';
 import { EmptyState } from '../common/EmptyState';
+import { FaultNotice } from '../common/FaultNotice';
 import { PageHeading } from '../common/Headings';
 import { ListCard, ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
@@ -25,14 +25,7 @@ export function ReadyStep({ calibration: { capture, faultCode } }) {
   return (
     <>
       <CaptureNotice capture={capture} />
-      {faultCode && (
-        <Notice
-          tone="warning"
-          icon={TriangleAlert}
-          isAnnounced
-          {...CALIBRATION_FAULT_TEXTS[faultCode]}
-        />
-      )}
+      {faultCode && <FaultNotice {...CALIBRATION_FAULT_TEXTS[faultCode]} />}
       <PageHeading
         title="Match your own meter"
         message={`Set your sound level meter to dB(A) and Slow, and hold it beside the phone’s microphone. Both listen for ${CALIBRATION_DURATION_SEC} seconds to a steady sound, such as white noise or a fan.`}

@@ -11,7 +11,7 @@ import {
   describeWallTypeMismatch,
   EVIDENCE_EXPLANATIONS,
 } from '../../utils/wording/countermeasure';
-import { POSITION_LABELS } from '../../utils/wording/diagnosis';
+import { POSITION_LABELS } from '../../utils/wording/locations';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { ConclusionCard } from '../common/ConclusionCard';

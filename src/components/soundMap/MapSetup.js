@@ -7,7 +7,7 @@ import { useNavigation } from '../../hooks/useNavigation';
 import { useTheme } from '../../hooks/useTheme';
 import { SURFACES } from '../../utils/geometry/surfaceZones';
 import { MODES_BY_CAPABILITY } from '../../utils/soundMap/mapDraft';
-import { SURFACE_LABELS, SURFACE_NOUNS } from '../../utils/wording/soundMap';
+import { SURFACE_LABELS, SURFACE_NOUNS } from '../../utils/wording/locations';
 import {
   CAPABILITY_NOTES,
   getIntroductionSteps,

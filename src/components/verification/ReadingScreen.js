@@ -1,7 +1,6 @@
 import Ear from 'lucide-react-native/icons/ear';
 import Mic from 'lucide-react-native/icons/mic';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,8 +17,8 @@ import { CaptureNotice } from '../common/CaptureNotice';
 import { CaptureRing } from '../common/CaptureRing';
 import { Card } from '../common/Card';
 import { ChipGroup } from '../common/Chip';
+import { FaultNotice } from '../common/FaultNotice';
 import { PageHeading } from '../common/Headings';
-import { Notice } from '../common/Notice';
 import { RoomDrawing } from '../common/RoomDrawing';
 import { Screen } from '../common/Screen';
 
@@ -65,14 +64,7 @@ export function ReadingScreen({ phase, initialDurationSec, position, onComplete,
     >
       <PageHeading title={title} message={message} />
       <CaptureNotice capture={capture} />
-      {isOverloaded && (
-        <Notice
-          tone="warning"
-          icon={TriangleAlert}
-          {...describeStepFailure(position, 'overloaded')}
-          isAnnounced
-        />
-      )}
+      {isOverloaded && <FaultNotice {...describeStepFailure(position, 'overloaded')} />}
       <RoomDrawing stepId={position} />
       {isRunning ? (
         <>

@@ -6,7 +6,7 @@ import {
   getVerdict,
   needsLongerAfter,
 } from '../../utils/acoustics/verification';
-import { POSITION_LABELS } from '../../utils/wording/diagnosis';
+import { POSITION_LABELS } from '../../utils/wording/locations';
 import {
   describeUncertainty,
   describeVerification,

@@ -44,6 +44,10 @@ export async function createReportFile(services, { diagnoses, calibrationOffsetD
   return { uri, mimeType: 'application/pdf', dialogTitle: 'Share the report' };
 }
 
+export async function getTestSoundFile({ audioPlayer }) {
+  return { uri: await audioPlayer.getFileUri(), mimeType: 'audio/wav', dialogTitle: 'Test sound' };
+}
+
 export function deleteExpiredExports({ clock, fileSystem }) {
   return fileSystem.deleteExportFiles({ modifiedBeforeMs: clock.now() - EXPORT_LIFETIME_MS });
 }

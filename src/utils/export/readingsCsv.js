@@ -7,9 +7,10 @@ import { roundDb } from '../acoustics/decibels';
 import { estimateInsulationGrade } from '../acoustics/insulationGrade';
 import { POSITIONS } from '../acoustics/weakPoint';
 import { TONE_BAND_CENTRES_HZ } from '../dsp/tonePlan';
-import { POSITION_LABELS, REVERB_CLASS_LABELS, WALL_CLASS_LABELS } from '../wording/diagnosis';
-import { formatInsulationGrade, TEST_SURFACE_LABELS } from '../wording/levelDifference';
-import { describeHotspot, SURFACE_LABELS } from '../wording/soundMap';
+import { REVERB_CLASS_LABELS, WALL_CLASS_LABELS } from '../wording/diagnosis';
+import { formatInsulationGrade } from '../wording/levelDifference';
+import { POSITION_LABELS, SURFACE_LABELS } from '../wording/locations';
+import { describeHotspot } from '../wording/soundMap';
 
 // Without a byte-order mark, Excel decodes the file in the system's code page.
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -104,7 +105,7 @@ function listLevelDifferenceRows({ levelDifferenceTests }) {
   return levelDifferenceTests.map(({ createdAt, surface, bandDifferences }) => ({
     measurement: 'Wall test',
     startedAt: createdAt,
-    location: TEST_SURFACE_LABELS[surface],
+    location: SURFACE_LABELS[surface],
     detail: formatInsulationGrade(estimateInsulationGrade(bandDifferences)),
     differences: TONE_BAND_CENTRES_HZ.map((centreHz) => {
       const band = bandDifferences.find((item) => item.centreHz === centreHz);

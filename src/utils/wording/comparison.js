@@ -1,8 +1,8 @@
 import { POSITIONS } from '../acoustics/weakPoint';
 import { buildComparisonRows } from './comparisonRows';
 import { getComparisonVerdict } from './comparisonVerdict';
-import { POSITION_LABELS } from './diagnosis';
 import { formatDateTime } from './format';
+import { POSITION_LABELS } from './locations';
 
 export const MIN_COMPARED_COUNT = 2;
 export const MAX_COMPARED_COUNT = 4;

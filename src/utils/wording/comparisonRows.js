@@ -1,16 +1,17 @@
 import { getSurfaceGrade } from '../acoustics/insulationGrade';
+import { TEST_SURFACES } from '../acoustics/levelDifference';
 import { GRADES, REVERB_SCORES, WALL_SCORES } from '../acoustics/score';
 import { findLoudSurfaces, POSITIONS } from '../acoustics/weakPoint';
 import { MICROPHONE_FLOOR_DB } from '../dsp/constants';
 import {
   isWeakPointMeasured,
-  POSITION_LABELS,
   REVERB_CLASS_LABELS,
   WALL_CLASS_LABELS,
   WEAK_POINT_LABELS,
 } from './diagnosis';
 import { formatDb } from './format';
-import { formatInsulationGrade, TEST_SURFACE_LABELS } from './levelDifference';
+import { formatInsulationGrade } from './levelDifference';
+import { POSITION_LABELS, SURFACE_LABELS } from './locations';
 
 // A row's getValue returns `{ text, rank, isLowerBound }`, where a higher rank is better, or null.
 
@@ -42,7 +43,7 @@ function createClassRow({ label, fieldName, classLabels, classScores }) {
 
 function createWallTestRow(surface) {
   return {
-    label: `${TEST_SURFACE_LABELS[surface]} test`,
+    label: `${SURFACE_LABELS[surface]} test`,
     isOptional: true,
     getValue({ levelDifferenceTests }) {
       const grade = getSurfaceGrade(levelDifferenceTests, surface);
@@ -89,7 +90,7 @@ function createRowDefinitions(calibrationOffsetDb) {
       classLabels: REVERB_CLASS_LABELS,
       classScores: REVERB_SCORES,
     }),
-    ...Object.keys(TEST_SURFACE_LABELS).map(createWallTestRow),
+    ...TEST_SURFACES.map(createWallTestRow),
   ];
 }
 

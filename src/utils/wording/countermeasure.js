@@ -2,15 +2,9 @@ import { getWholeRoomRangeDb } from '../acoustics/attenuation';
 import { getCountermeasure, hasWallTypeMismatch } from '../acoustics/countermeasures';
 import { hasPrediction } from '../acoustics/simulation';
 import { formatSignedDb } from './format';
-import { SURFACE_NAMES } from './predictionReason';
+import { POSITION_NOUNS, SURFACE_LABELS } from './locations';
 
-const TARGET_LABELS = {
-  window: 'Window',
-  wall: 'Wall',
-  door: 'Door',
-  floor: 'Floor',
-  ear: 'Ears',
-};
+const TARGET_LABELS = { ...SURFACE_LABELS, floor: 'Floor', ear: 'Ears' };
 
 export const EVIDENCE_EXPLANATIONS = {
   measured: 'The figures were measured on this product.',
@@ -70,7 +64,7 @@ export function describePredictedChange(item) {
     return { caption: 'No prediction', title: 'Not enough to go on', detail: item.reason };
   }
   const isWorn = getCountermeasure(item.countermeasureId).target === 'ear';
-  const location = isWorn ? 'your ear' : `the ${SURFACE_NAMES[item.position]}`;
+  const location = isWorn ? 'your ear' : `the ${POSITION_NOUNS[item.position]}`;
   const caption = `Predicted ${formatPrediction(item)} at ${location}`;
   const isRoomGainSmaller = item.effective && item.position !== 'centre';
   return {
@@ -95,7 +89,7 @@ export function describeWholeRoomChange(item) {
   if (maxDb === 0) return { title: 'Whole room: no change' };
   return {
     title: `Whole room: ${formatDrop(minDb).replace(' dB', '')} to ${formatDrop(maxDb)}`,
-    message: `It depends on how much of the noise comes through the ${SURFACE_NAMES[item.position]}.`,
+    message: `It depends on how much of the noise comes through the ${POSITION_NOUNS[item.position]}.`,
   };
 }
 

@@ -3,23 +3,12 @@ import { isKnockNearRoomEcho } from '../acoustics/wallClass';
 import { getExcessDb, POSITIONS, SURFACE_POSITIONS } from '../acoustics/weakPoint';
 import { formatDateTime, formatDb, formatList, formatSignedDb } from './format';
 import { getLevelDifferenceHeadline } from './levelDifference';
+import { SURFACE_LABELS } from './locations';
 
 export const DISCLAIMER =
   'Readings are relative guides from this phone. Formal measurement or legal proof needs professional equipment or a specialist.';
 
-export const POSITION_LABELS = {
-  centre: 'Room centre',
-  window: 'By the window',
-  neighbour: 'Neighbour wall',
-  door: 'By the door',
-};
-
-export const WEAK_POINT_LABELS = {
-  window: 'Window',
-  wall: 'Wall',
-  door: 'Door',
-  unknown: 'None clear',
-};
+export const WEAK_POINT_LABELS = { ...SURFACE_LABELS, unknown: 'None clear' };
 export const WALL_CLASS_LABELS = {
   heavy: 'Heavy',
   standard: 'Standard',

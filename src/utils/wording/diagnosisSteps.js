@@ -1,8 +1,8 @@
 import { roundDb } from '../acoustics/decibels';
 import { getExcessDb, MIN_EXCESS_DB } from '../acoustics/weakPoint';
 import { MICROPHONE_FLOOR_DB } from '../dsp/constants';
-import { POSITION_LABELS } from './diagnosis';
 import { formatDb } from './format';
+import { POSITION_LABELS } from './locations';
 import { describeLoudness } from './meter';
 
 const POSITION_HINT = 'Listening. Please stay quiet.';

@@ -1,7 +1,5 @@
 import { classifyInsulation, getSurfaceGrade } from '../acoustics/insulationGrade';
 
-export const TEST_SURFACE_LABELS = { wall: 'Wall', door: 'Door', window: 'Window' };
-
 export const LEVEL_DIFFERENCE_LIMITS =
   'An estimate from middle and high pitches, not a formal rating. It says nothing about bass or footsteps.';
 

@@ -1,7 +1,7 @@
 import { getCountermeasure } from '../acoustics/countermeasures';
 import { formatCostRange, formatYen } from './countermeasure';
 import { formatDb, formatList } from './format';
-import { SURFACE_NAMES } from './predictionReason';
+import { POSITION_NOUNS } from './locations';
 
 const EMPTY_PLANS = {
   unrecorded: {
@@ -37,7 +37,7 @@ const GENERAL_FREE_STEPS = [
 
 function getAction({ countermeasure, position }) {
   return countermeasure.target === 'gap'
-    ? `Tape the ${SURFACE_NAMES[position]} gaps`
+    ? `Tape the ${POSITION_NOUNS[position]} gaps`
     : countermeasure.action;
 }
 
@@ -69,7 +69,7 @@ export function describePlan(plan, budgetYen) {
   const [firstAction, ...otherActions] = plan.steps.map(getAction);
   const drops = plan.steps.map(
     ({ predictedDeltaDb, position }) =>
-      `${formatDb(predictedDeltaDb)} less at the ${SURFACE_NAMES[position]}`,
+      `${formatDb(predictedDeltaDb)} less at the ${POSITION_NOUNS[position]}`,
   );
   const remainder = plan.costMaxYen < budgetYen ? '; keep the rest' : '';
   return {

@@ -1,11 +1,5 @@
 import { getDominantBand } from '../acoustics/bands';
-
-export const SURFACE_NAMES = {
-  centre: 'room centre',
-  window: 'window',
-  neighbour: 'wall',
-  door: 'door',
-};
+import { POSITION_NOUNS } from './locations';
 
 // A measure that attenuates no band by this much is weak at every frequency.
 const MIN_USEFUL_ATTENUATION_DB = 3;
@@ -15,7 +9,7 @@ function describeNoise(dominantBand) {
 }
 
 function describePath({ position, dominantBand }) {
-  return `${describeNoise(dominantBand)} and comes through the ${SURFACE_NAMES[position]}.`;
+  return `${describeNoise(dominantBand)} and comes through the ${POSITION_NOUNS[position]}.`;
 }
 
 function describeWeakness({ attenuationByBand }, dominantBand, predictedDeltaDb) {
@@ -32,7 +26,7 @@ function describeWeakness({ attenuationByBand }, dominantBand, predictedDeltaDb)
 /** Returns the `reason` of a SimulationItem. `mainPath` is the loudest intrusion path, if any. */
 export function describePrediction(prediction) {
   const { countermeasure, position, basis, dominantBand, mainPath, predictedDeltaDb } = prediction;
-  const surfaceName = SURFACE_NAMES[position];
+  const surfaceName = POSITION_NOUNS[position];
 
   if (basis === 'unrecorded') {
     const explanation = `The ${surfaceName} was not measured, so there is nothing to predict from.`;

@@ -1,7 +1,6 @@
 import { formatCount, formatSignedDb } from './format';
+import { SURFACE_LABELS, SURFACE_NOUNS } from './locations';
 
-export const SURFACE_LABELS = { window: 'Window', wall: 'Wall', door: 'Door', other: 'Other' };
-export const SURFACE_NOUNS = { window: 'window', wall: 'wall', door: 'door', other: 'surface' };
 export const PITCH_LABELS = { low: 'Low', mid: 'Mid', high: 'High' };
 
 const PITCH_PHRASES = { low: 'Low sound', mid: 'Mid-pitched sound', high: 'High sound' };

@@ -1,7 +1,8 @@
 import { MIN_SPOT_COUNT } from '../acoustics/hotspots';
 import { INTERRUPTION_MESSAGES } from './capture';
 import { formatCount } from './format';
-import { describeZone, SURFACE_NOUNS } from './soundMap';
+import { SURFACE_NOUNS } from './locations';
+import { describeZone } from './soundMap';
 
 export const MODE_LABELS = {
   tracked: 'Sweep',

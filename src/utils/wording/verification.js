@@ -8,7 +8,7 @@ import {
 } from '../acoustics/verification';
 import { describePerceivedChange, formatDrop } from './countermeasure';
 import { formatDb, formatShortDate } from './format';
-import { SURFACE_NAMES } from './predictionReason';
+import { POSITION_NOUNS } from './locations';
 
 // A larger uncertainty only says that the readings were too short for the source.
 const MAX_SHOWN_UNCERTAINTY_DB = 20;
@@ -86,7 +86,7 @@ export function describeVerification(verification) {
 }
 
 export function formatVerdictCaption(verification) {
-  return `${VERDICT_LABELS[getVerdict(verification)]} · at the ${SURFACE_NAMES[verification.position]}`;
+  return `${VERDICT_LABELS[getVerdict(verification)]} · at the ${POSITION_NOUNS[verification.position]}`;
 }
 
 export function describeUncertainty({ uncertaintyDb }) {

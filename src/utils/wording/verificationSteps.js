@@ -1,8 +1,7 @@
 import { getCountermeasure } from '../acoustics/countermeasures';
 import { formatDrop } from './countermeasure';
-import { POSITION_LABELS } from './diagnosis';
 import { formatCount, formatDb } from './format';
-import { SURFACE_NAMES } from './predictionReason';
+import { POSITION_LABELS, POSITION_NOUNS } from './locations';
 
 export function formatReadingDuration(durationSec) {
   return durationSec < 60
@@ -33,7 +32,7 @@ export function describeWaitingSteps(verification, isBeforeNeeded) {
     },
     before: before
       ? describeReading(verification, 'before')
-      : { title: 'Before', message: `The ${SURFACE_NAMES[position]} has no reading yet` },
+      : { title: 'Before', message: `The ${POSITION_NOUNS[position]} has no reading yet` },
     fitting: { title: getCountermeasure(countermeasureId).action, message: prediction },
     after: { title: 'After', message: 'Same spot, same kind of noise' },
   };
@@ -48,7 +47,7 @@ export function describeReadingStep(position, phase) {
   const spot =
     position === 'centre'
       ? 'at chest height'
-      : `a hand’s width from the ${SURFACE_NAMES[position]}`;
+      : `a hand’s width from the ${POSITION_NOUNS[position]}`;
   return {
     title: POSITION_LABELS[position],
     message: `Hold your phone ${spot}. ${PHASE_REMINDERS[phase]}`,

@@ -6,7 +6,7 @@ import {
 import { buildGaugePath, GAUGE_SIZE, GAUGE_THICKNESS } from '../../charts/scoreGauge';
 import { getPlanLayout } from '../../geometry/surfacePlan';
 import { getLevelScale, getLevelStyle } from '../../soundMap/levelScale';
-import { LIGHT_COLORS as COLORS } from '../../theme';
+import { getGradeColorName, LIGHT_COLORS as COLORS } from '../../theme';
 import { describeMap } from '../../wording/soundMap';
 import { markup } from './markup';
 
@@ -14,7 +14,7 @@ const SPOT_RADIUS = 5;
 const HOTSPOT_RADIUS = 11;
 
 export function drawGauge({ score, grade }, size = GAUGE_SIZE) {
-  const color = grade ? COLORS[`grade${grade}`] : COLORS.textMuted;
+  const color = COLORS[getGradeColorName(grade)];
   const centre = GAUGE_SIZE / 2;
   return markup`<svg width="${size}" height="${size}" viewBox="0 0 ${GAUGE_SIZE} ${GAUGE_SIZE}"
     role="img" aria-label="${grade ? `Grade ${grade}` : 'No score yet'}">

@@ -7,21 +7,15 @@ import { TONE_BAND_CENTRES_HZ } from '../../dsp/tonePlan';
 import { getLevelScale, getLevelStyle } from '../../soundMap/levelScale';
 import { getSurfaceMaps } from '../../soundMap/records';
 import { compareNewestFirst } from '../../store/diagnosisViews';
-import { POSITION_LABELS } from '../../wording/diagnosis';
 import { formatCount, formatDateTime, formatDb } from '../../wording/format';
 import {
   describeInsulationGrade,
   formatBandDifference,
   formatInsulationGrade,
   LEVEL_DIFFERENCE_LIMITS,
-  TEST_SURFACE_LABELS,
 } from '../../wording/levelDifference';
-import {
-  describeFinding,
-  describeHotspot,
-  formatExcess,
-  SURFACE_LABELS,
-} from '../../wording/soundMap';
+import { POSITION_LABELS, SURFACE_LABELS } from '../../wording/locations';
+import { describeFinding, describeHotspot, formatExcess } from '../../wording/soundMap';
 import {
   formatUncertainty,
   formatVerificationFigures,
@@ -84,7 +78,7 @@ function renderWallTestRow(levelDifferenceTests, surface) {
   const selectionText = `${grade.isLowerBound ? 'clearest' : 'lowest measured'} of ${tests.length} tests`;
   return markup`<tr>
     <td>
-      <b>${TEST_SURFACE_LABELS[surface]} · ${gradeText}</b>
+      <b>${SURFACE_LABELS[surface]} · ${gradeText}</b>
       <span class="print">${formatDateTime(createdAt)}${tests.length > 1 && ` · ${selectionText}`}</span>
       <p class="small">${describeInsulationGrade(grade, surface).summary}.</p>
     </td>

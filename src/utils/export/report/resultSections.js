@@ -2,14 +2,10 @@ import { createPlan, listPlanCandidates } from '../../acoustics/plan';
 import { getExcessDb, POSITIONS } from '../../acoustics/weakPoint';
 import { getCautions } from '../../wording/cautions';
 import { describeListItem } from '../../wording/countermeasure';
-import {
-  getFindings,
-  getHeadline,
-  getPositionSeries,
-  POSITION_LABELS,
-} from '../../wording/diagnosis';
+import { getFindings, getHeadline, getPositionSeries } from '../../wording/diagnosis';
 import { getEvidence } from '../../wording/evidence';
 import { formatDb, formatSignedDb } from '../../wording/format';
+import { POSITION_LABELS } from '../../wording/locations';
 import { describePlan } from '../../wording/plan';
 import { renderSection } from './document';
 import { drawBandChart, drawGauge, drawLineSample } from './drawings';
