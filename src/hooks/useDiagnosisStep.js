@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import {
-  MAX_FAILED_TRY_COUNT,
+  MAX_FAILED_ATTEMPT_COUNT,
   STEPS,
   rejectOverloadedReading,
   resolveDisturbance,
@@ -16,26 +16,26 @@ function getPhase(captureStatus, result) {
 }
 
 /**
- * The tries of one step. `phase` is "ready", "running", "measured", "disturbed", "failed",
+ * The attempts of one step. `phase` is "ready", "running", "measured", "disturbed", "failed",
  * "interrupted" or "denied".
  */
 export function useDiagnosisStep(stepId) {
   const { createAnalyzer, isImpulse } = STEPS[stepId];
   const capture = useCapture(`diagnosis:${stepId}`);
   const [result, setResult] = useState(null);
-  const [failedTryCount, setFailedTryCount] = useState(0);
+  const [failedAttemptCount, setFailedAttemptCount] = useState(0);
 
-  function finishTry(nextResult) {
+  function finishAttempt(nextResult) {
     setResult(nextResult);
-    if (nextResult.errorCode) setFailedTryCount((count) => count + 1);
+    if (nextResult.errorCode) setFailedAttemptCount((count) => count + 1);
   }
 
-  function startTry() {
+  function startAttempt() {
     setResult(null);
     capture.startCapture({
       createAnalyzer,
       allowsDigitalSilence: isImpulse,
-      onComplete: (analyzerResult) => finishTry(rejectOverloadedReading(analyzerResult)),
+      onComplete: (analyzerResult) => finishAttempt(rejectOverloadedReading(analyzerResult)),
     });
   }
 
@@ -43,8 +43,8 @@ export function useDiagnosisStep(stepId) {
     capture,
     phase: getPhase(capture.status, result),
     result,
-    canMarkUnmeasured: failedTryCount >= MAX_FAILED_TRY_COUNT,
-    startTry,
-    answerDisturbance: (answer) => finishTry(resolveDisturbance(result, answer)),
+    canMarkUnmeasured: failedAttemptCount >= MAX_FAILED_ATTEMPT_COUNT,
+    startAttempt,
+    answerDisturbance: (answer) => finishAttempt(resolveDisturbance(result, answer)),
   };
 }

@@ -86,16 +86,16 @@ describe('guided diagnosis', () => {
 
   if (Platform.OS === 'ios') {
     test('a swipe from the left edge acts as Back, unless it is short', async () => {
-      const swipe = (translationX) =>
+      const swipeFromEdge = (translationX) =>
         runAction(() =>
           fireGestureHandler(getByGestureTestId('edge-swipe-back'), [{ translationX }]),
         );
       await renderApp();
       await pressControl('New diagnosis');
       await typeText('Property name', 'Flat 3');
-      await swipe(30);
+      await swipeFromEdge(30);
       expect(screen.queryByText('Discard what you typed?')).toBeNull();
-      await swipe(90);
+      await swipeFromEdge(90);
       expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
     });
   }

@@ -34,9 +34,9 @@ async function openResult(records = RECORDS) {
 
 describe('backup and restore', () => {
   test('a shared backup restores on an empty phone in one write, after a preview', async () => {
-    const oldPhone = await openSettings(RECORDS);
+    const sourceApp = await openSettings(RECORDS);
     await pressControl(/^Back up/);
-    const [{ text }] = oldPhone.services.fileSharing.sharedFiles;
+    const [{ text }] = sourceApp.services.fileSharing.sharedFiles;
     screen.unmount();
 
     const app = await openSettings(EMPTY_RECORDS);

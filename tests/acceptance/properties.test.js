@@ -6,7 +6,7 @@ import { advanceClock, pressControl, renderApp, typeText } from '../support/rend
 
 const { runDiagnosis, skipSteps } = createDiagnosisFlow({ pressControl, advanceClock });
 
-async function openKoenji() {
+async function openDemoProperty() {
   const app = await renderApp({ scenarioId: 'demo' });
   await pressControl(/^Maison Koenji 302/);
   return app;
@@ -20,7 +20,7 @@ describe('properties', () => {
   });
 
   test('deleting a property leaves none of its records after a restart', async () => {
-    const app = await openKoenji();
+    const app = await openDemoProperty();
     await pressControl('Delete property');
     await pressControl('Delete');
     await app.restartApp();
@@ -29,7 +29,7 @@ describe('properties', () => {
   });
 
   test('deleting a diagnosis keeps its property', async () => {
-    await openKoenji();
+    await openDemoProperty();
     await pressControl(/out of 100/);
     await pressControl('Delete diagnosis');
     await pressControl('Delete');
@@ -37,7 +37,7 @@ describe('properties', () => {
   });
 
   test('an edit is stored without its surrounding spaces', async () => {
-    const app = await openKoenji();
+    const app = await openDemoProperty();
     await pressControl('Edit property');
     await typeText('Property name', '  高円寺 302 ');
     await pressControl('Save');
@@ -45,7 +45,7 @@ describe('properties', () => {
   });
 
   test('Back asks before typed text is lost', async () => {
-    const app = await openKoenji();
+    const app = await openDemoProperty();
     await pressControl('Edit property');
     await typeText('Notes', 'Near the station');
     await app.pressBack();
@@ -53,7 +53,7 @@ describe('properties', () => {
   });
 
   test('a new diagnosis joins an existing property', async () => {
-    const app = await openKoenji();
+    const app = await openDemoProperty();
     await pressControl('New diagnosis');
     await pressControl('Next');
     await pressControl('I’m ready');
@@ -67,7 +67,7 @@ describe('properties', () => {
 });
 
 describe('compare', () => {
-  async function compareTwo() {
+  async function compareTwoDiagnoses() {
     await renderApp({ scenarioId: 'demo' });
     await pressControl('Compare');
     await pressControl(/^Midori House 2F/);
@@ -76,14 +76,14 @@ describe('compare', () => {
   }
 
   test('every row is filled for both diagnoses', async () => {
-    await compareTwo();
+    await compareTwoDiagnoses();
     const filledCellPattern =
       /^(Score|Grade|Room centre|By the window|Neighbour wall|Weak point|Wall|Echo), [^:]+: (?!Not measured)/;
     expect(screen.getAllByLabelText(filledCellPattern)).toHaveLength(8 * 2);
   });
 
   test('only the higher score is highlighted', async () => {
-    await compareTwo();
+    await compareTwoDiagnoses();
     expect(screen.getByLabelText(/^Score, .*, best$/)).toHaveAccessibleName(/Park Heights 201/);
   });
 });
@@ -100,7 +100,7 @@ describe('storage faults', () => {
   });
 
   test('a failed delete keeps the property', async () => {
-    const app = await openKoenji();
+    const app = await openDemoProperty();
     app.services.storage.behaviour.writeFailureCount = 1;
     await pressControl('Delete property');
     await pressControl('Delete');

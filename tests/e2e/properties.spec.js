@@ -67,13 +67,13 @@ test('a crashed screen offers Retry', async ({ app, page }) => {
     console.error = () => {};
     const { clock } = hushgrade.services;
     const { now } = clock;
-    globalThis.repairClock = () => (clock.now = now);
+    globalThis.restoreClock = () => (clock.now = now);
     clock.now = null;
   });
   await app.pressControl('Best score');
   await expect(page.getByText('Something went wrong')).toBeVisible();
   await app.checkScreen('crash');
-  await page.evaluate(() => globalThis.repairClock());
+  await page.evaluate(() => globalThis.restoreClock());
   await app.pressControl('Retry');
   await expect(page.getByText('Maison Koenji 302')).toBeVisible();
 });

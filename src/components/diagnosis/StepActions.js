@@ -8,12 +8,12 @@ import { Button, ButtonRow } from '../common/Button';
  * step keeps its earlier value, so it reads "Cancel" and never "not measured".
  */
 export function StepActions({ step, isRedo, acceptLabel, onAccept, onSkip }) {
-  const { phase, canMarkUnmeasured, startTry, answerDisturbance } = step;
+  const { phase, canMarkUnmeasured, startAttempt, answerDisturbance } = step;
   const skipButton = (
     <Button label={isRedo ? 'Cancel' : 'Skip'} variant="secondary" onPress={onSkip} />
   );
   const renderRetryButton = (variant) => (
-    <Button label="Retry" icon={RotateCcw} variant={variant} onPress={startTry} />
+    <Button label="Retry" icon={RotateCcw} variant={variant} onPress={startAttempt} />
   );
 
   switch (phase) {
@@ -21,7 +21,7 @@ export function StepActions({ step, isRedo, acceptLabel, onAccept, onSkip }) {
       return (
         <ButtonRow>
           {skipButton}
-          <Button label="Start" icon={Mic} onPress={startTry} />
+          <Button label="Start" icon={Mic} onPress={startAttempt} />
         </ButtonRow>
       );
     case 'running':
@@ -51,7 +51,7 @@ export function StepActions({ step, isRedo, acceptLabel, onAccept, onSkip }) {
             variant="tonal"
             onPress={() => answerDisturbance({ wasInRoom: false })}
           />
-          <Button label="Not sure, retry" variant="text" isCompact onPress={startTry} />
+          <Button label="Not sure, retry" variant="text" isCompact onPress={startAttempt} />
         </>
       );
     default:

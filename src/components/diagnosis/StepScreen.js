@@ -53,7 +53,7 @@ function Step({ stepId, isRedo }) {
     leaveStep();
   }
 
-  function askToCancel() {
+  function requestCancel() {
     step.capture.stopCapture();
     setIsConfirmingCancel(true);
   }
@@ -62,7 +62,7 @@ function Step({ stepId, isRedo }) {
     <Screen
       title={getTitle({ stepIndex, isRedo, diagnosis })}
       closeLabel={isRedo ? undefined : 'Cancel diagnosis'}
-      onBack={isRedo && !hasResult ? goBack : askToCancel}
+      onBack={isRedo && !hasResult ? goBack : requestCancel}
       footer={
         <StepActions
           step={step}

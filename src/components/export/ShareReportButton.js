@@ -16,7 +16,7 @@ import { ShareNotesDialog } from './ShareNotesDialog';
 export function ShareReportButton({ diagnoses }) {
   const { calibrationOffsetDb } = useSelector(selectSettings);
   const share = useFileShare();
-  const [isAskingAboutNotes, setIsAskingAboutNotes] = useState(false);
+  const [isNotesDialogOpen, setIsNotesDialogOpen] = useState(false);
   // A comparison never prints notes.
   const hasNotes = diagnoses.length === 1 && diagnoses[0].property.notes.trim() !== '';
   const createFile = (services, reportedDiagnoses = diagnoses) =>
@@ -28,13 +28,13 @@ export function ShareReportButton({ diagnoses }) {
       <IconButton
         label="Share report"
         icon={Share}
-        onPress={() => (hasNotes ? setIsAskingAboutNotes(true) : share.shareFile(createFile))}
+        onPress={() => (hasNotes ? setIsNotesDialogOpen(true) : share.shareFile(createFile))}
       />
-      {isAskingAboutNotes && (
+      {isNotesDialogOpen && (
         <ShareNotesDialog
           diagnosis={diagnoses[0]}
           createFile={createFile}
-          onClose={() => setIsAskingAboutNotes(false)}
+          onClose={() => setIsNotesDialogOpen(false)}
         />
       )}
       <ShareFailureDialog share={share} title="Could not share the report" />

@@ -20,7 +20,7 @@ import { Column, Row } from '../common/Row';
 import { DifferenceChart } from './DifferenceChart';
 import { getGradeAppearance } from './gradeAppearance';
 
-const PITCH_LABELS = {
+const TONE_BAND_LABELS = {
   250: 'Low',
   500: 'Lower middle',
   1000: 'Middle',
@@ -77,7 +77,7 @@ export function LevelDifferenceResult({ test: { surface, bandDifferences, create
           return (
             <ListRow
               key={centreHz}
-              title={PITCH_LABELS[centreHz]}
+              title={TONE_BAND_LABELS[centreHz]}
               message={band ? `${centreHz} Hz` : `${centreHz} Hz, too weak from the second phone`}
               valueText={band ? formatBandDifference(band) : 'Not tested'}
             />

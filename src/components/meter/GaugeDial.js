@@ -55,19 +55,19 @@ function Pointer({ levelDb, width }) {
 export function GaugeDial({ levelDb, period, width, height }) {
   const { colors } = useTheme();
   const ticks = useMemo(() => layOutGaugeTicks({ width, period }), [width, period]);
-  const isTickLit = (tick) => levelDb !== null && tick.levelDb <= levelDb;
+  const isTickActive = (tick) => levelDb !== null && tick.levelDb <= levelDb;
 
-  function renderTicks(noiseClass, isLit) {
+  function renderTicks(noiseClass, isActive) {
     const path = ticks
-      .filter((tick) => tick.noiseClass === noiseClass && isTickLit(tick) === isLit)
+      .filter((tick) => tick.noiseClass === noiseClass && isTickActive(tick) === isActive)
       .map((tick) => tick.path)
       .join('');
     return (
       <Path
-        key={`${noiseClass}-${isLit}`}
+        key={`${noiseClass}-${isActive}`}
         d={path}
         stroke={colors[getNoiseClassTone(noiseClass)]}
-        strokeOpacity={isLit ? 1 : 0.22}
+        strokeOpacity={isActive ? 1 : 0.22}
         strokeWidth={width / 75}
         strokeLinecap="round"
       />

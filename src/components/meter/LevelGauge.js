@@ -4,7 +4,7 @@ import { useMeterReading } from '../../hooks/useMeter';
 import { GAUGE_RANGE_DB } from '../../utils/charts/levelGauge';
 import { clampValue } from '../../utils/statistics';
 import { SIZES } from '../../utils/theme';
-import { describeHeadline, getHeadline } from '../../utils/wording/meter';
+import { describeHeadline, getMeterHeadline } from '../../utils/wording/meter';
 import { AppText } from '../common/AppText';
 import { Badge } from '../common/Badge';
 import { GaugeDial } from './GaugeDial';
@@ -29,7 +29,7 @@ export function LevelGauge({ meter }) {
   const reading = useMeterReading(meter);
   const width = useGaugeWidth();
   const height = Math.round(width * HEIGHT_TO_WIDTH_RATIO);
-  const headline = getHeadline(reading, meter);
+  const headline = getMeterHeadline(reading, meter);
   const fontSize = width * (headline.valueText.length > 5 ? 0.175 : 0.22);
   return (
     <SpokenOnDemand

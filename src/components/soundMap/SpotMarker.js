@@ -32,16 +32,16 @@ function Glow({ color, diameter, opacity }) {
 }
 
 /** A disc in the colour `fill` with the icon of `dominantBand`, or else a short `label`. */
-export function MarkerDisc({ size, fill, ink, dominantBand, label, style }) {
+export function MarkerDisc({ size, fill, labelColor, dominantBand, label, style }) {
   const PitchIcon = PITCH_ICONS[dominantBand];
   const shape = { width: size, height: size, borderRadius: size / 2, backgroundColor: fill };
   const content = PitchIcon ? (
-    <PitchIcon color={ink} size={size * 0.6} strokeWidth={3} />
+    <PitchIcon color={labelColor} size={size * 0.6} strokeWidth={3} />
   ) : (
     <AppText
       variant="captionStrong"
       maxFontSizeMultiplier={1}
-      style={{ color: ink, fontSize: size * 0.52, lineHeight: size * 0.75 }}
+      style={{ color: labelColor, fontSize: size * 0.52, lineHeight: size * 0.75 }}
     >
       {label}
     </AppText>
@@ -57,7 +57,7 @@ export function MarkerDisc({ size, fill, ink, dominantBand, label, style }) {
 const SpotMarker = memo(function SpotMarker({
   size,
   fill,
-  ink,
+  labelColor,
   intensity,
   dominantBand,
   label,
@@ -81,7 +81,7 @@ const SpotMarker = memo(function SpotMarker({
       <MarkerDisc
         size={size}
         fill={fill ?? colors.surfaceMuted}
-        ink={ink ?? colors.text}
+        labelColor={labelColor ?? colors.text}
         dominantBand={dominantBand}
         label={label}
         style={[styles.centred, styles.outlined]}
@@ -90,7 +90,7 @@ const SpotMarker = memo(function SpotMarker({
         <MarkerDisc
           size={18}
           fill={colors.text}
-          ink={colors.background}
+          labelColor={colors.background}
           label={rank}
           style={[
             styles.centred,

@@ -22,7 +22,7 @@ export function SpotStep({ draft, step, map, tracking, hasCamera, isDialogOpen, 
   const zone = getZone(map.spots[step.spotIndex].position, getSurfaceOutline(map));
   const prompt = getSpotPrompt(step, map, zone);
   const isRunning = capture.status === 'running';
-  const showsCamera = useIsPulledBack(tracking.poseStore, map) && hasCamera && !isRunning;
+  const isCameraShown = useIsPulledBack(tracking.poseStore, map) && hasCamera && !isRunning;
 
   function measureSpot() {
     capture.startCapture({
@@ -52,10 +52,10 @@ export function SpotStep({ draft, step, map, tracking, hasCamera, isDialogOpen, 
   );
   return (
     <>
-      {showsCamera && (
+      {isCameraShown && (
         <CameraOverlay map={map} poseStore={tracking.poseStore} targetIndex={step.spotIndex} />
       )}
-      <MapStage>{!showsCamera && <PlanPanel map={map} targetIndex={step.spotIndex} />}</MapStage>
+      <MapStage>{!isCameraShown && <PlanPanel map={map} targetIndex={step.spotIndex} />}</MapStage>
       <MapSheet controls={controls} actions={actions}>
         <CaptureNotice capture={capture} />
         {isRunning ? (

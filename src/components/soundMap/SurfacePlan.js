@@ -11,7 +11,7 @@ const LINE_WIDTH = 3;
 const MARKER_DIAMETER_M = 0.18;
 const MARKER_SIZE_RANGE = [12, 30];
 
-function PhoneMarker({ point }) {
+function MicrophoneMarker({ point }) {
   const { colors } = useTheme();
   return (
     <AnchoredView point={point}>
@@ -69,7 +69,7 @@ export function SurfacePlan({ map, width, height, targetIndex, phonePosition, is
         />
       ))}
       <MarkerLayer markers={markers} points={markers.map(({ position }) => getPoint(position))} />
-      {phonePosition && <PhoneMarker point={getPoint(phonePosition)} />}
+      {phonePosition && <MicrophoneMarker point={getPoint(phonePosition)} />}
     </View>
   );
 }

@@ -19,11 +19,11 @@ import { CameraOverlay, MapStage, PlanPanel } from './MapStage';
 // The statuses without a hold, and so without a level to show.
 const STATUS_ICONS = { moving: Move, measured: Check, notUpright: Smartphone, pulledBack: Move };
 
-function RunningPrompt({ map, liveStore, offersLoop }) {
+function RunningPrompt({ map, liveStore, isLoopOffered }) {
   const status = useLiveState(liveStore, (liveState) =>
     liveState?.isExtended ? 'extended' : liveState?.status,
   );
-  const prompt = getSweepPrompt(status, map, offersLoop) ?? getSweepPrompt('settling', map);
+  const prompt = getSweepPrompt(status, map, isLoopOffered) ?? getSweepPrompt('settling', map);
   if (status in STATUS_ICONS) return <MapPrompt icon={STATUS_ICONS[status]} {...prompt} />;
   const ring = <HoldRing liveStore={liveStore} calibrationOffsetDb={map.calibrationOffsetDb} />;
   return <MapPrompt leading={ring} {...prompt} />;
@@ -40,13 +40,13 @@ export function SweepStep({ map, tracking, hasCamera, isDialogOpen, controls }) 
   const isNearStart = useLiveState(tracking.poseStore, ({ microphonePosition }) =>
     canCloseLoop(spots, microphonePosition),
   );
-  const offersLoop = isRunning && isNearStart && !isPulledBack;
-  const showsCamera = hasCamera && (isRunning ? isPulledBack : spots.length === 0);
+  const isLoopOffered = isRunning && isNearStart && !isPulledBack;
+  const isCameraShown = hasCamera && (isRunning ? isPulledBack : spots.length === 0);
   const interruptionReason = capture.status === 'interrupted' ? capture.interruptionReason : null;
   const finishSweep = () => dispatch(finishSpots());
 
   function renderActions() {
-    if (offersLoop) {
+    if (isLoopOffered) {
       const finishAtStart = () => dispatch(closeLoop(tracking.tracker.getState().position));
       return (
         <ButtonRow>
@@ -62,20 +62,20 @@ export function SweepStep({ map, tracking, hasCamera, isDialogOpen, controls }) 
 
   return (
     <>
-      {showsCamera && <CameraOverlay map={map} poseStore={tracking.poseStore} />}
+      {isCameraShown && <CameraOverlay map={map} poseStore={tracking.poseStore} />}
       <MapStage>
-        {!showsCamera && (
+        {!isCameraShown && (
           <PlanPanel
             map={map}
             poseStore={isRunning ? tracking.poseStore : null}
-            targetIndex={isRunning && !offersLoop ? null : 0}
+            targetIndex={isRunning && !isLoopOffered ? null : 0}
           />
         )}
       </MapStage>
       <MapSheet controls={controls} actions={renderActions()}>
         {capture.status === 'denied' && <PermissionNotice permission="microphone" />}
         {isRunning ? (
-          <RunningPrompt map={map} liveStore={capture.liveStore} offersLoop={offersLoop} />
+          <RunningPrompt map={map} liveStore={capture.liveStore} isLoopOffered={isLoopOffered} />
         ) : (
           <MapPrompt
             icon={isLost || interruptionReason ? MapPinOff : Smartphone}

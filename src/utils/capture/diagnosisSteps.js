@@ -23,8 +23,8 @@ export const STEP_IDS = Object.keys(STEPS);
 // Every step but the last, Door, which is optional.
 export const REQUIRED_STEP_COUNT = STEP_IDS.length - 1;
 
-// After this many failed tries a step offers "not measured".
-export const MAX_FAILED_TRY_COUNT = 2;
+// After this many failed attempts a step offers "not measured".
+export const MAX_FAILED_ATTEMPT_COUNT = 2;
 
 /** Returns an analyzer's `result`, or a failure if the reading clipped and so reads too low. */
 export function rejectOverloadedReading(result) {

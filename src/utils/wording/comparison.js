@@ -17,12 +17,12 @@ export const COLUMN_STYLES = [
 /** Returns the property's name, with the room or else the date where two would read the same. */
 function getDisplayName(diagnosis, diagnoses) {
   const { name, roomLabel } = diagnosis.property;
-  const namesakes = diagnoses.filter(
+  const sameNameDiagnoses = diagnoses.filter(
     (other) => other !== diagnosis && other.property.name === name,
   );
-  if (namesakes.length === 0) return name;
+  if (sameNameDiagnoses.length === 0) return name;
   const isRoomDistinct =
-    roomLabel !== '' && namesakes.every(({ property }) => property.roomLabel !== roomLabel);
+    roomLabel !== '' && sameNameDiagnoses.every(({ property }) => property.roomLabel !== roomLabel);
   return `${name} (${isRoomDistinct ? roomLabel : formatDateTime(diagnosis.createdAt)})`;
 }
 

@@ -94,7 +94,7 @@ function createRowDefinitions(calibrationOffsetDb) {
   ];
 }
 
-/** Returns the best rank, or null where there is no rival or a lower bound could hide a better one. */
+/** Returns the best rank, or null where under two are measured or a bound may hide a better one. */
 function findBestRank(values) {
   const measuredValues = values.filter(Boolean);
   if (measuredValues.length < 2) return null;

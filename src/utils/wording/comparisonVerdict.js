@@ -17,12 +17,12 @@ function getTerms(diagnosis) {
   return getScoreTerms({ ...diagnosis, isolation: getIsolation(diagnosis.readings) });
 }
 
-/** Returns the name of the term, measured in both, that adds most to the lead, or undefined. */
-function findLeadingTerm(leader, runnerUp) {
+/** Returns the name of the term, measured in both, that adds most to the gap, or undefined. */
+function findDominantTerm(best, secondBest) {
   const otherValues = Object.fromEntries(
-    getTerms(runnerUp).map(({ name, value }) => [name, value]),
+    getTerms(secondBest).map(({ name, value }) => [name, value]),
   );
-  return getTerms(leader)
+  return getTerms(best)
     .map(({ name, weight, value }) => ({
       name,
       gap: weight * (value - (otherValues[name] ?? value)),
@@ -40,26 +40,26 @@ function hasBetterWallTest(diagnosis, other) {
   );
 }
 
-function couldOvertake(diagnosis, leader) {
+function canOutscore(diagnosis, best) {
   const maxScore = getScoreRange(diagnosis)?.maxScore ?? diagnosis.score;
-  return maxScore >= (getScoreRange(leader)?.minScore ?? leader.score);
+  return maxScore >= (getScoreRange(best)?.minScore ?? best.score);
 }
 
-function describeLead(leader, others) {
-  const [runnerUp] = others;
-  const leadText = `${leader.name} leads by ${formatCount(leader.score - runnerUp.score, 'point')}`;
-  const betterTested = others.find((other) => hasBetterWallTest(other, leader));
+function describeScoreGap(best, others) {
+  const [secondBest] = others;
+  const gapText = `${best.name} leads by ${formatCount(best.score - secondBest.score, 'point')}`;
+  const betterTested = others.find((other) => hasBetterWallTest(other, best));
   if (betterTested)
-    return `${leadText}, but ${betterTested.name} did better in the wall test, which is the surer guide.`;
+    return `${gapText}, but ${betterTested.name} did better in the wall test, which is the surer guide.`;
 
-  const termName = findLeadingTerm(leader, runnerUp);
-  if (!termName || others.some((other) => couldOvertake(other, leader))) {
-    return `${leadText}, but unmeasured steps could change that.`;
+  const termName = findDominantTerm(best, secondBest);
+  if (!termName || others.some((other) => canOutscore(other, best))) {
+    return `${gapText}, but unmeasured steps could change that.`;
   }
-  if (termName === 'isolation' && getExcessDb(runnerUp.readings, 'neighbour') < MIN_EXCESS_DB) {
-    return `${leadText}, but mainly because its centre was louder than its wall, which says nothing about the wall.`;
+  if (termName === 'isolation' && getExcessDb(secondBest.readings, 'neighbour') < MIN_EXCESS_DB) {
+    return `${gapText}, but mainly because its centre was louder than its wall, which says nothing about the wall.`;
   }
-  return `${leadText}, mainly because ${TERM_REASONS[termName]}.`;
+  return `${gapText}, mainly because ${TERM_REASONS[termName]}.`;
 }
 
 /** Returns one sentence on which is better and why. Each of `diagnoses` has a display `name`. */
@@ -69,9 +69,9 @@ export function getComparisonVerdict(diagnoses) {
     .sort((first, second) => second.score - first.score);
   if (ranked.length < 2) return 'Finish at least two of these diagnoses to see which is better.';
 
-  const [leader, ...others] = ranked;
-  const closeGroup = ranked.filter(({ score }) => leader.score - score < CLOSE_SCORE_GAP);
-  if (closeGroup.length === 1) return describeLead(leader, others);
+  const [best, ...others] = ranked;
+  const closeGroup = ranked.filter(({ score }) => best.score - score < CLOSE_SCORE_GAP);
+  if (closeGroup.length === 1) return describeScoreGap(best, others);
 
   const closeText = `${formatList(closeGroup.map(({ name }) => name))} are close`;
   const bestTested = closeGroup.find((diagnosis) =>

@@ -16,15 +16,15 @@ function createDiagnosis(room, name = 'Flat', options = {}) {
   )[0];
 }
 
-function withLevel(room, position, levelDb) {
+function replaceLevel(room, position, levelDb) {
   return { ...room, positions: { ...room.positions, [position]: { levelDb, spectrum: 'room' } } };
 }
 
-function withoutWindow({ readings, ...diagnosis }) {
+function removeWindowReading({ readings, ...diagnosis }) {
   return { ...diagnosis, readings: { centre: readings.centre, neighbour: readings.neighbour } };
 }
 
-function withWallTest(diagnosis, differenceDb, isLowerBound = false) {
+function addWallTest(diagnosis, differenceDb, isLowerBound = false) {
   const bandDifferences = [500, 1000, 2000].map((centreHz, index) => ({
     centreHz,
     differenceDb: differenceDb + 5 * index,
@@ -43,13 +43,13 @@ describe('result', () => {
   });
 
   test('the headline follows a wall test that contradicts the grade', () => {
-    expect(getHeadline(withWallTest(createDiagnosis(CONCRETE_ROOM), 25))).toBe(
+    expect(getHeadline(addWallTest(createDiagnosis(CONCRETE_ROOM), 25))).toBe(
       'The wall test found a thin wall',
     );
   });
 
   test('a skipped window is never called free of weak points', () => {
-    const diagnosis = withoutWindow(createDiagnosis(CONCRETE_ROOM));
+    const diagnosis = removeWindowReading(createDiagnosis(CONCRETE_ROOM));
     expect(getHeadline(diagnosis)).toBe('Solid wall, but the window is untested');
     expect(getSummaryTags(diagnosis)).toContain('Window unmeasured');
   });
@@ -79,7 +79,7 @@ describe('result', () => {
   });
 
   test('a loud centre is named as lifting the score', () => {
-    expect(getEvidence(createDiagnosis(withLevel(CONCRETE_ROOM, 'centre', 45))).message).toMatch(
+    expect(getEvidence(createDiagnosis(replaceLevel(CONCRETE_ROOM, 'centre', 45))).message).toMatch(
       'lifts the score',
     );
   });
@@ -98,53 +98,61 @@ describe('result', () => {
 describe('comparison', () => {
   const concrete = createDiagnosis(CONCRETE_ROOM, 'Concrete');
   const thin = createDiagnosis(THIN_WALL_ROOM, 'Thin');
-  const compare = (...diagnoses) => buildComparison(diagnoses, { calibrationOffsetDb: 0 });
+  const compareDiagnoses = (...diagnoses) => buildComparison(diagnoses, { calibrationOffsetDb: 0 });
   const getBestFlags = ({ rows }, rowLabel) =>
     rows.find(({ label }) => label === rowLabel).cells.map(({ isBest }) => isBest);
 
   test('the verdict names the leader and its main reason', () => {
-    expect(compare(thin, concrete).verdict).toBe(
+    expect(compareDiagnoses(thin, concrete).verdict).toBe(
       'Concrete leads by 41 points, mainly because its wall is heavier.',
     );
   });
 
   test('scores under 5 points apart are close', () => {
-    const similar = createDiagnosis(withLevel(CONCRETE_ROOM, 'neighbour', 37), 'Similar');
-    expect(compare(concrete, similar).verdict).toMatch('Concrete and Similar are close');
+    const similar = createDiagnosis(replaceLevel(CONCRETE_ROOM, 'neighbour', 37), 'Similar');
+    expect(compareDiagnoses(concrete, similar).verdict).toMatch('Concrete and Similar are close');
   });
 
   test('a lead that an unmeasured step could overturn is qualified', () => {
-    const unknocked = createDiagnosis({ ...CONCRETE_ROOM, knock: null }, 'Unknocked');
-    expect(compare(concrete, unknocked).verdict).toMatch('unmeasured steps could change that');
+    const withoutKnock = createDiagnosis({ ...CONCRETE_ROOM, knock: null }, 'Unknocked');
+    expect(compareDiagnoses(concrete, withoutKnock).verdict).toMatch(
+      'unmeasured steps could change that',
+    );
   });
 
   test('a better wall test outweighs a higher score', () => {
-    expect(compare(withWallTest(concrete, 30), withWallTest(thin, 50)).verdict).toMatch(
+    expect(compareDiagnoses(addWallTest(concrete, 30), addWallTest(thin, 50)).verdict).toMatch(
       'Thin did better in the wall test',
     );
   });
 
   test('tied values are all best', () => {
     expect(
-      getBestFlags(compare(concrete, thin, createDiagnosis(STREET_SIDE_ROOM)), 'Wall'),
+      getBestFlags(compareDiagnoses(concrete, thin, createDiagnosis(STREET_SIDE_ROOM)), 'Wall'),
     ).toEqual([true, false, true]);
   });
 
   test('an unmeasured value never wins', () => {
-    const unknocked = createDiagnosis({ ...CONCRETE_ROOM, knock: null });
-    expect(getBestFlags(compare(unknocked, thin, concrete), 'Wall')).toEqual([false, false, true]);
+    const withoutKnock = createDiagnosis({ ...CONCRETE_ROOM, knock: null });
+    expect(getBestFlags(compareDiagnoses(withoutKnock, thin, concrete), 'Wall')).toEqual([
+      false,
+      false,
+      true,
+    ]);
   });
 
   test('a skipped window never wins the weak point row', () => {
-    expect(getBestFlags(compare(withoutWindow(concrete), thin), 'Weak point')).toEqual([
-      false,
-      false,
-    ]);
+    expect(
+      getBestFlags(compareDiagnoses(removeWindowReading(concrete), thin), 'Weak point'),
+    ).toEqual([false, false]);
   });
 
   test('a lower bound does not lose to a higher measured wall test', () => {
     expect(
-      getBestFlags(compare(withWallTest(concrete, 40, true), withWallTest(thin, 45)), 'Wall test'),
+      getBestFlags(
+        compareDiagnoses(addWallTest(concrete, 40, true), addWallTest(thin, 45)),
+        'Wall test',
+      ),
     ).toEqual([false, false]);
   });
 
@@ -158,7 +166,7 @@ describe('comparison', () => {
     const levelArbitrary = fc.integer({ min: 250, max: 600 }).map((tenthsDb) => tenthsDb / 10);
     const offsetArbitrary = fc.integer({ min: -200, max: 200 }).map((tenthsDb) => tenthsDb / 10);
     const getOutcome = (levelDb, calibrationOffsetDb) => {
-      const other = createDiagnosis(withLevel(CONCRETE_ROOM, 'neighbour', levelDb), 'Other', {
+      const other = createDiagnosis(replaceLevel(CONCRETE_ROOM, 'neighbour', levelDb), 'Other', {
         calibrationOffsetDb,
       });
       const { verdict, rows } = buildComparison([concrete, other], { calibrationOffsetDb });
@@ -175,6 +183,6 @@ describe('comparison', () => {
     const later = createDiagnosis(THIN_WALL_ROOM, 'Concrete', {
       createdAt: '2027-02-10T12:00:00.000Z',
     });
-    expect(compare(concrete, later).columns[1].name).toMatch(/^Concrete \(1\d Feb 2027/);
+    expect(compareDiagnoses(concrete, later).columns[1].name).toMatch(/^Concrete \(1\d Feb 2027/);
   });
 });

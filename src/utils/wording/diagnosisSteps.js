@@ -107,7 +107,7 @@ const CLAP_FAILURES = {
   },
 };
 
-/** Returns `{ title, message }`: why a try of `stepId` failed, and what to do. */
+/** Returns `{ title, message }`: why an attempt at `stepId` failed, and what to do. */
 export function describeStepFailure(stepId, errorCode) {
   if (stepId === 'knock') return KNOCK_FAILURES[errorCode] ?? KNOCK_FAILURES.unclearDecay;
   if (stepId === 'clap') return CLAP_FAILURES[errorCode] ?? CLAP_FAILURES.unclearDecay;

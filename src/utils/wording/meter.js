@@ -23,7 +23,7 @@ const SOURCE_LABELS = {
 };
 
 // Typical levels from hearing-education tables, each used from 5 dB under to 5 dB over.
-const EVERYDAY_SOUNDS = [
+const REFERENCE_SOUNDS = [
   { maxDb: 25, text: 'Quieter than a whisper' },
   { maxDb: 35, text: 'About as loud as a whisper' },
   { maxDb: 45, text: 'About as loud as a fridge' },
@@ -59,11 +59,11 @@ function formatMaximum(levelDb, wasOverloaded) {
 /** Compares the displayed `levelDb` with an everyday sound. */
 export function describeLoudness({ levelDb, isAtMicrophoneFloor }) {
   if (isAtMicrophoneFloor) return 'About as quiet as a phone can hear';
-  return EVERYDAY_SOUNDS.find(({ maxDb }) => levelDb < maxDb).text;
+  return REFERENCE_SOUNDS.find(({ maxDb }) => levelDb < maxDb).text;
 }
 
 /** Returns the gauge's `{ valueText, unitText, badge, message }` for getMeterReading's `reading`. */
-export function getHeadline(reading, { period, isRunning }) {
+export function getMeterHeadline(reading, { period, isRunning }) {
   if (!reading) {
     const message = isRunning ? 'Listening…' : 'Press Start to see how loud it is';
     return { valueText: UNKNOWN_TEXT, unitText: 'dB(A)', badge: null, message };

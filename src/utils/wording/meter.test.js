@@ -1,6 +1,6 @@
 import { getMeterReading } from '../acoustics/meterReading';
 import { formatDuration } from './format';
-import { getHeadline, getRunStatistics, getSourceWording } from './meter';
+import { getMeterHeadline, getRunStatistics, getSourceWording } from './meter';
 
 const LIVE_STATE = {
   levelDb: 60,
@@ -23,7 +23,7 @@ function createReading(fields, { isRunning = true, calibrationOffsetDb = 0 } = {
 
 function createHeadline(fields, options) {
   const reading = createReading(fields, options);
-  return getHeadline(reading, { period: 'day', isRunning: reading.isRunning });
+  return getMeterHeadline(reading, { period: 'day', isRunning: reading.isRunning });
 }
 
 const getValueTexts = (reading) => getRunStatistics(reading).map(({ valueText }) => valueText);

@@ -63,9 +63,9 @@ export function drawSurfacePlan(map, { width, height }) {
   const scale = getLevelScale(map);
   const drawMarker = ({ position, levelDb }, radius, label) => {
     const { x, y } = getPoint(position);
-    const { fill, ink } = getLevelStyle(levelDb, scale);
+    const { fill, labelColor } = getLevelStyle(levelDb, scale);
     return markup`<circle cx="${x}" cy="${y}" r="${radius}" fill="${fill}" stroke="${label ? COLORS.text : COLORS.surface}"/>
-      ${label && markup`<text x="${x}" y="${y + 4.5}" fill="${ink}">${label}</text>`}`;
+      ${label && markup`<text x="${x}" y="${y + 4.5}" fill="${labelColor}">${label}</text>`}`;
   };
   return markup`<svg width="${width}" height="${height}" viewBox="0 0 ${width} ${height}"
     role="img" aria-label="${describeMap(map)}">

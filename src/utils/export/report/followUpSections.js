@@ -34,9 +34,9 @@ function renderMapCard(surfaceMap) {
   const map = { ...surfaceMap, hotspots: surfaceMap.hotspots.slice(0, MAX_HOTSPOT_COUNT) };
   const { title, detail } = describeFinding(surfaceMap);
   const hotspots = map.hotspots.map((hotspot, index) => {
-    const { fill, ink } = getLevelStyle(hotspot.levelDb, getLevelScale(map));
+    const { fill, labelColor } = getLevelStyle(hotspot.levelDb, getLevelScale(map));
     return markup`<div class="row tight">
-      <span class="rank" style="background: ${fill}; color: ${ink}">${index + 1}</span>
+      <span class="rank" style="background: ${fill}; color: ${labelColor}">${index + 1}</span>
       <span class="fill">${describeHotspot(hotspot)}</span>
       <b class="nowrap">${formatExcess(hotspot)}</b>
     </div>`;
