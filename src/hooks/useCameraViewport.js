@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-// The preview is the size of the window, raised by this share of it so that its centre clears the sheet.
+// The preview is as large as the window, and raised so that its centre clears the sheet.
 const VIEWPORT_OFFSET_RATIO = 0.19;
 
 /** Returns the frame that the camera preview and its markers share. */

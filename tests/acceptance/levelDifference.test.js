@@ -35,7 +35,7 @@ describe('wall test', () => {
     expect(screen.getByText(/follow the neighbour’s television word for word/)).toBeOnTheScreen();
   });
 
-  test('Back from an interrupted source side starts afresh', async () => {
+  test('Back from an interrupted source side clears the interruption', async () => {
     const app = await openResult('wall-test-thin');
     await startTest();
     await measureSide('Start', 500);

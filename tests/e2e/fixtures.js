@@ -33,7 +33,7 @@ function createAppDriver(page, isScreenshotRun) {
         .click(),
     typeText: (label, text) => page.getByRole('textbox', { name: label, exact: true }).fill(text),
     advanceClock: (durationMs) =>
-      page.evaluate((ms) => hushgrade.services.clock.advanceTime(ms), durationMs),
+      page.evaluate((stepMs) => hushgrade.services.clock.advanceTime(stepMs), durationMs),
     pressBack: () => page.evaluate(() => hushgrade.services.backButton.pressBack()),
     setAppState: (status) =>
       page.evaluate((value) => hushgrade.services.appState.setStatus(value), status),

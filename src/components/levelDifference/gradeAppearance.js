@@ -6,7 +6,7 @@ const CLASS_TONES = { good: 'success', fair: 'warning', poor: 'danger', inconclu
 /** Returns the `icon` and `tone` of a test. The classes are for walls, so only a wall is judged. */
 export function getGradeAppearance(grade, surface) {
   const insulationClass = classifyInsulation(grade);
-  const isJudged = surface === 'wall' || insulationClass === 'inconclusive';
-  const tone = isJudged ? CLASS_TONES[insulationClass] : 'accent';
+  const isRated = surface === 'wall' || insulationClass === 'inconclusive';
+  const tone = isRated ? CLASS_TONES[insulationClass] : 'accent';
   return { icon: SURFACE_ICONS[surface], tone };
 }

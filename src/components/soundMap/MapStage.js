@@ -45,8 +45,8 @@ function LivePlan({ poseStore, ...planProps }) {
 }
 
 /**
- * The plan of `map` on a translucent panel over the camera view. With `poseStore` it shows the phone, and with
- * `onPressPosition` a tap reports the surface position under the finger.
+ * The plan of `map` on a translucent panel over the camera view. With `poseStore` it shows the
+ * phone, and with `onPressPosition` a tap reports the surface position under the finger.
  */
 export function PlanPanel({ map, targetIndex, poseStore, onPressPosition }) {
   const { colors } = useTheme();

@@ -1,6 +1,6 @@
 import { getScoreRange } from '../acoustics/diagnosis';
 import { isKnockNearRoomEcho } from '../acoustics/wallClass';
-import { getExcessDb, POSITIONS, SURFACE_POSITIONS } from '../acoustics/weakPoint';
+import { getExcessDb, SURFACE_POSITIONS } from '../acoustics/weakPoint';
 import { formatDateTime, formatDb, formatList, formatSignedDb } from './format';
 import { getLevelDifferenceHeadline } from './levelDifference';
 import { SURFACE_LABELS } from './locations';
@@ -30,13 +30,6 @@ const WALL_CLASS_DETAILS = {
 };
 
 const REVERB_CLASS_HINTS = { dead: 'muffled', live: 'echoey' };
-
-const POSITION_SERIES = {
-  centre: { label: 'Centre', color: 'seriesCentre', dashPattern: [1, 5] },
-  window: { label: 'Window', color: 'seriesWindow' },
-  neighbour: { label: 'Wall', color: 'seriesWall', dashPattern: [9, 5] },
-  door: { label: 'Door', color: 'seriesDoor', dashPattern: [4, 5] },
-};
 
 const WALL_PHRASES = { heavy: 'Solid wall', standard: 'Ordinary wall', light: 'Thin wall' };
 
@@ -134,17 +127,6 @@ export function describeScoreRange(diagnosis) {
     diagnosis.reverbClass === 'unmeasured' && 'the clap',
   ].filter(Boolean);
   return `With ${formatList(missingSteps)} measured, the score would be from ${range.minScore} to ${range.maxScore}.`;
-}
-
-/**
- * Returns a band-chart series for each reading. One offset applies to all, so that the gaps
- * between the lines are those of the raw levels.
- */
-export function getPositionSeries({ readings, calibrationOffsetDb }) {
-  return POSITIONS.filter((position) => readings[position]).map((position) => ({
-    ...POSITION_SERIES[position],
-    bands: readings[position].bands.map((levelDb) => levelDb + calibrationOffsetDb),
-  }));
 }
 
 /** Returns when a diagnosis was taken, and with which calibration. */

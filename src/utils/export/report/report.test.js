@@ -9,10 +9,11 @@ import {
 } from '../../../../tests/support/exportFixtures';
 import { createRecordsArbitrary } from '../../../../tests/support/recordsArbitrary';
 import { createBandChartData, layOutLineChart } from '../../charts/lineChart';
+import { getPositionSeries } from '../../charts/positionSeries';
 import { buildDiagnosisViews } from '../../store/diagnosisViews';
 import { EMPTY_RECORDS } from '../../store/records';
 import { buildComparison } from '../../wording/comparison';
-import { DISCLAIMER, getHeadline, getPositionSeries } from '../../wording/diagnosis';
+import { DISCLAIMER, getHeadline } from '../../wording/diagnosis';
 import { METHODS } from '../../wording/methods';
 import { buildComparisonReport } from './comparisonReport';
 import { buildDiagnosisReport } from './diagnosisReport';

@@ -1,8 +1,9 @@
 import { createPlan, listPlanCandidates } from '../../acoustics/plan';
 import { getExcessDb, POSITIONS } from '../../acoustics/weakPoint';
+import { getPositionSeries } from '../../charts/positionSeries';
 import { getCautions } from '../../wording/cautions';
 import { describeListItem } from '../../wording/countermeasure';
-import { getFindings, getHeadline, getPositionSeries } from '../../wording/diagnosis';
+import { getFindings, getHeadline } from '../../wording/diagnosis';
 import { getEvidence } from '../../wording/evidence';
 import { formatDb, formatSignedDb } from '../../wording/format';
 import { POSITION_LABELS } from '../../wording/locations';
