@@ -6,6 +6,7 @@ import { getClippedShares, restoreClippedPower } from './clipping';
 import { countBlocks } from './envelope';
 import { hasBackgroundDip, hasDigitalSilence, isBackgroundMuted } from './noiseGate';
 import { findImpulseTail, measureOctaveDecay } from './octaveDecay';
+import { shrinkToWideBand } from './reverbTime';
 
 export const OCTAVE_BANDS = {
   octave500: { lowHz: 500 / Math.SQRT2, highHz: 500 * Math.SQRT2 },
@@ -50,7 +51,8 @@ function measureDecay(capture, impulse, backgroundPowers) {
   const getEnvelope = (name) =>
     restoreClippedPower(capture.envelopes[name], impulse, clippedShares);
   const backgroundPower = backgroundPowers.aWeighted;
-  const wideBandTail = findImpulseTail(getEnvelope('aWeighted'), backgroundPower);
+  const wideBandEnvelope = getEnvelope('aWeighted');
+  const wideBandTail = findImpulseTail(wideBandEnvelope, backgroundPower);
   const decayEndIndex = wideBandTail ? startIndex + wideBandTail.endIndex : endIndex;
   if (isGated(capture, impulse, { decayEndIndex, backgroundPower })) return { errorCode: 'gated' };
   if (!wideBandTail) return { errorCode: interruptionCode };
@@ -72,7 +74,12 @@ function measureDecay(capture, impulse, backgroundPowers) {
   if (clearOctaves.length === 0) return { errorCode: 'tooSoft' };
   const timesSec = clearOctaves.map(({ t20Blocks }) => t20Blocks * capture.blockSec);
   if (!isPlausible(timesSec)) return { errorCode: 'unclearDecay' };
-  return { rt60Sec: getMean(timesSec), decayEndIndex, isApproximate: isOctaveMissing };
+
+  const wideBand = measureOctaveDecay(wideBandEnvelope, { backgroundPower, wideBandTail });
+  const rt60Sec = wideBand
+    ? shrinkToWideBand(getMean(timesSec), wideBand.t20Blocks * capture.blockSec)
+    : getMean(timesSec);
+  return { rt60Sec, decayEndIndex, isApproximate: isOctaveMissing };
 }
 
 /**

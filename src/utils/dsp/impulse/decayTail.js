@@ -8,8 +8,8 @@ const MAX_RANGE_DB = 45;
 // The tail's line is fitted between these levels relative to the floor.
 const FIT_TOP_DB = 15;
 const FIT_BOTTOM_DB = -20;
-// The line replaces the measured decay from this level relative to the floor.
-const TRUNCATION_DB = 4;
+// The decay ends at this level relative to the floor.
+const END_DB = 4;
 // A decay has reached the floor only if it was recorded until its line fell to this level.
 const CONFIRMATION_DB = -8;
 // The loudest intervals hold the direct sound, which is no part of the room's decay.
@@ -63,9 +63,9 @@ function refineLine(line, powers, { backgroundPower, floorDb }) {
 /**
  * Finds where the decay in `range`, which starts at its peak, meets the background, and the line
  * that it follows there.
- * Returns `{ endIndex, endPower, slopeDbPerBlock, rangeDb, hasReachedFloor }`, or null if nothing
- * decays. `rangeDb` is the line's fall from the peak to the floor. `hasReachedFloor` is false if
- * `range` ends first.
+ * Returns `{ directEndIndex, floorPower, endIndex, endPower, slopeDbPerBlock, rangeDb,
+ * hasReachedFloor }`, or null if nothing decays. `rangeDb` is the line's fall from the peak to the
+ * floor. `hasReachedFloor` is false if `range` ends first.
  */
 export function findDecayTail(envelope, range, backgroundPower) {
   const powers = getIntervalPowers(envelope, range, WINDOW_BLOCKS);
@@ -80,11 +80,13 @@ export function findDecayTail(envelope, range, backgroundPower) {
   }
   if (!(line.slope < 0)) return null;
 
-  const truncationIndex = getIndexAtLevel(line, floorDb + TRUNCATION_DB);
-  const intervalCount = clampValue(truncationIndex, DIRECT_INTERVAL_COUNT, powers.length);
+  const lineEndIndex = getIndexAtLevel(line, floorDb + END_DB);
+  const intervalCount = clampValue(lineEndIndex, DIRECT_INTERVAL_COUNT, powers.length);
   // A level stands for the middle of its interval.
   const getStartLevelDb = (index) => line.intercept + line.slope * (index - 0.5);
   return {
+    directEndIndex: range.startIndex + DIRECT_INTERVAL_COUNT * WINDOW_BLOCKS,
+    floorPower: convertDbToPower(floorDb),
     endIndex: range.startIndex + intervalCount * WINDOW_BLOCKS,
     endPower: convertDbToPower(getStartLevelDb(intervalCount)),
     slopeDbPerBlock: line.slope / WINDOW_BLOCKS,

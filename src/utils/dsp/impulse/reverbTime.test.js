@@ -1,5 +1,5 @@
 import { findDecayTail } from './decayTail';
-import { fitT20Blocks, getEnergyDecayCurve } from './reverbTime';
+import { fitT20Blocks, getEnergyDecayCurve, shrinkToWideBand } from './reverbTime';
 
 const BLOCK_COUNT = 1500;
 const backgroundPower = 1000;
@@ -37,4 +37,21 @@ test.each([
   ['never reaches -25 dB', [0, -5, -6, -7, -8, -9, -10, -11]],
 ])('a curve that %s has no T20', (_, curveDb) => {
   expect(fitT20Blocks(curveDb)).toBeNull();
+});
+
+describe('shrinkToWideBand', () => {
+  const getShift = (octaveMeanSec, wideBandRatio) =>
+    shrinkToWideBand(octaveMeanSec, wideBandRatio * octaveMeanSec) / octaveMeanSec - 1;
+
+  test('moves a short decay further than a long one', () => {
+    expect(getShift(1.5, 1.1)).toBeGreaterThan(0);
+    expect(getShift(0.25, 1.1)).toBeGreaterThan(3 * getShift(1.5, 1.1));
+  });
+
+  test.each([0.1, 0.5, 0.8, 1.25, 2, 10])(
+    'moves 0.3 s by under 3% when the wide band is %f times as long',
+    (wideBandRatio) => {
+      expect(Math.abs(getShift(0.3, wideBandRatio))).toBeLessThan(0.03);
+    },
+  );
 });
