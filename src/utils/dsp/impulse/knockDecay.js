@@ -1,4 +1,4 @@
-import { convertPowerToDb } from '../../acoustics/decibels';
+import { convertDbToPower, convertPowerToDb } from '../../acoustics/decibels';
 import { HEAVY_MAX_DECAY_MS } from '../../acoustics/wallClass';
 import { getMean } from '../../statistics';
 import { countBlocks, getWindowPower, WINDOW_BLOCKS } from './envelope';
@@ -13,20 +13,25 @@ const MAX_DECAY_BLOCKS = countBlocks(1000);
 const MIN_INTERRUPTED_DECAY_DB = 10;
 
 // The attack and the 10 ms window round off a short decay most, so the limit of its acceleration
-// is baseDb + scaleDbMs / decayMs. About 3% of simulated series that no gate touched exceed it.
-// A decay too long to be heavy gets the more lenient longDb.
-const ACCELERATION_LIMIT = { baseDb: 5.2, scaleDbMs: 220, longDb: 12 };
+// is baseDb + scaleDbMs / decayMs. About 1% of simulated series that beat at random exceed it.
+// A decay too long to be heavy has the limit longDb.
+const ACCELERATION_LIMIT = { baseDb: 12.5, scaleDbMs: 100, longDb: 12 };
+// The part of the tail that shows whether a decay continues, in multiples of the decay time.
+const TAIL_RANGE = { start: 1.25, end: 2.25 };
 const BULGE_WEIGHT = 2;
+const TAIL_WEIGHT = 0.5;
 const EXPLAINED_RATE_RATIO = 1.5;
 const FIRST_CLIFF_INDEX = countBlocks(6);
 
 /**
  * Follows the noise-subtracted envelope from the impulse's peak until it stays 20 dB down.
  * Returns `levelsDb` (one a block, relative to the peak), `crossingIndex` (into `levelsDb`, of the
- * first level that stays down) and `isHeld` (false if the impulse ended before the hold did).
+ * first level that stays down), `isHeld` (false if the impulse ended before the hold did) and
+ * `backgroundRatio` (the background's power relative to the peak).
  */
 export function traceDecay(envelope, { peak, endIndex }, backgroundPower) {
   const lastIndex = Math.min(endIndex - WINDOW_BLOCKS, peak.index + MAX_DECAY_BLOCKS);
+  const backgroundRatio = backgroundPower / (peak.power - backgroundPower);
   const levelsDb = [];
   let crossingIndex = 0;
   for (let index = peak.index; index <= lastIndex; index++) {
@@ -35,10 +40,10 @@ export function traceDecay(envelope, { peak, endIndex }, backgroundPower) {
     levelsDb.push(levelDb);
     if (levelDb > -DECAY_DB) crossingIndex = levelsDb.length;
     if (levelsDb.length - crossingIndex >= HOLD_BLOCKS) {
-      return { levelsDb, crossingIndex, isHeld: true };
+      return { levelsDb, crossingIndex, isHeld: true, backgroundRatio };
     }
   }
-  return { levelsDb, crossingIndex, isHeld: false };
+  return { levelsDb, crossingIndex, isHeld: false, backgroundRatio };
 }
 
 /** Returns the time that the traced decay takes to fall 20 dB, or null if it is unknown. */
@@ -77,13 +82,27 @@ function getCliffDb({ levelsDb, crossingIndex }) {
   return cliffDb;
 }
 
+/** Returns how far the tail lies under the continued decay. A beat comes back, and a cut does not. */
+function getTailDeficitDb({ levelsDb, crossingIndex, backgroundRatio }) {
+  const endIndex = Math.min(TAIL_RANGE.end * crossingIndex, levelsDb.length);
+  let expectedEnergy = 0;
+  let measuredEnergy = 0;
+  for (let index = Math.round(TAIL_RANGE.start * crossingIndex); index < endIndex; index++) {
+    expectedEnergy += convertDbToPower((-DECAY_DB * index) / crossingIndex) + backgroundRatio;
+    measuredEnergy += convertDbToPower(levelsDb[index]) + backgroundRatio;
+  }
+  return Math.max(convertPowerToDb(expectedEnergy / measuredEnergy), 0);
+}
+
 /**
  * Returns whether the traced decay speeds up, as when a gate closes on it. A free vibration falls
  * along a straight line or slows down.
  */
 export function isTailCut(trace, decayMs) {
   if (trace.crossingIndex === trace.levelsDb.length) return false;
+  const accelerationDb = BULGE_WEIGHT * getBulgeDb(trace) + getCliffDb(trace);
   const { baseDb, scaleDbMs, longDb } = ACCELERATION_LIMIT;
-  const limitDb = decayMs < HEAVY_MAX_DECAY_MS ? baseDb + scaleDbMs / decayMs : longDb;
-  return BULGE_WEIGHT * getBulgeDb(trace) + getCliffDb(trace) > limitDb;
+  // The trace of a longer decay ends before its tail does.
+  if (decayMs >= HEAVY_MAX_DECAY_MS) return accelerationDb > longDb;
+  return accelerationDb + TAIL_WEIGHT * getTailDeficitDb(trace) > baseDb + scaleDbMs / decayMs;
 }
