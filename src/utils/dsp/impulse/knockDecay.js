@@ -13,9 +13,9 @@ const MAX_DECAY_BLOCKS = countBlocks(1000);
 const MIN_INTERRUPTED_DECAY_DB = 10;
 
 // The attack and the 10 ms window round off a short decay most, so the limit of its acceleration
-// is baseDb + scaleDbMs / decayMs. About 1% of simulated series that beat at random exceed it.
+// is baseDb - dbPerMs * decayMs. About 2% of simulated series that beat at random exceed it.
 // A decay too long to be heavy has the limit longDb.
-const ACCELERATION_LIMIT = { baseDb: 12.5, scaleDbMs: 100, longDb: 12 };
+const ACCELERATION_LIMIT = { baseDb: 22, dbPerMs: 0.2, longDb: 12 };
 // The part of the tail that shows whether a decay continues, in multiples of the decay time.
 const TAIL_RANGE = { start: 1.25, end: 2.25 };
 const BULGE_WEIGHT = 2;
@@ -101,8 +101,8 @@ function getTailDeficitDb({ levelsDb, crossingIndex, backgroundRatio }) {
 export function isTailCut(trace, decayMs) {
   if (trace.crossingIndex === trace.levelsDb.length) return false;
   const accelerationDb = BULGE_WEIGHT * getBulgeDb(trace) + getCliffDb(trace);
-  const { baseDb, scaleDbMs, longDb } = ACCELERATION_LIMIT;
+  const { baseDb, dbPerMs, longDb } = ACCELERATION_LIMIT;
   // The trace of a longer decay ends before its tail does.
   if (decayMs >= HEAVY_MAX_DECAY_MS) return accelerationDb > longDb;
-  return accelerationDb + TAIL_WEIGHT * getTailDeficitDb(trace) > baseDb + scaleDbMs / decayMs;
+  return accelerationDb + TAIL_WEIGHT * getTailDeficitDb(trace) > baseDb - dbPerMs * decayMs;
 }
