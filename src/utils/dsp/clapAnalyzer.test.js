@@ -116,6 +116,17 @@ describe('a failed try', () => {
     expect(measure(createSamples())).toMatchObject({ rt60Sec: null, errorCode });
   });
 
+  test('with talking 30 dB under the clap gives tooSoft', () => {
+    const source = createSpeechSource({ sampleRateHz: SAMPLE_RATE_HZ, levelDb: 55 });
+    const samples = source.readSamples(SAMPLE_RATE_HZ);
+    const sounds = [
+      { samples, startSec: 0 },
+      createClap({ startSec: 1.2 }),
+      { samples, startSec: 1.8 },
+    ];
+    expect(measure(render(sounds, { durationSec: 2.8 })).errorCode).toBe('tooSoft');
+  });
+
   test('with only talking is unmeasured', () => {
     const source = createSpeechSource({ sampleRateHz: SAMPLE_RATE_HZ, levelDb: 65 });
     const speech = { samples: source.readSamples(3 * SAMPLE_RATE_HZ), startSec: 0.5 };

@@ -26,11 +26,10 @@ export function estimateBackgroundPower(envelope, { blockCount, isZeroBlock }) {
 const BUSY_PERCENT = 75;
 
 /**
- * Returns the A-weighted level that an impulse must stand out from. It is the background, unless
- * other sound, such as talking, fills over a quarter of the time outside `impulseRanges`; then it
- * is the LAeq of that time.
+ * Returns `backgroundPower`, unless other sound, such as talking, fills over a quarter of the time
+ * outside `impulseRanges`. Then it returns the mean power of `envelope` in that time.
  */
-export function estimateAmbientDb({ envelopes, blockCount }, impulseRanges, backgroundPower) {
+export function estimateAmbientPower(envelope, { blockCount, impulseRanges, backgroundPower }) {
   const isOutsideImpulses = (_, intervalIndex) =>
     impulseRanges.every(
       ({ startIndex, endIndex }) =>
@@ -38,10 +37,15 @@ export function estimateAmbientDb({ envelopes, blockCount }, impulseRanges, back
         intervalIndex * INTERVAL_BLOCKS >= endIndex,
     );
   const range = { startIndex: 0, endIndex: blockCount };
-  const powers = getIntervalPowers(envelopes.aWeighted, range, INTERVAL_BLOCKS).filter(
-    isOutsideImpulses,
-  );
+  const powers = getIntervalPowers(envelope, range, INTERVAL_BLOCKS).filter(isOutsideImpulses);
   const isBusy =
     powers.length > 0 && getPercentile(powers, BUSY_PERCENT) > MARGIN_RATIO * backgroundPower;
-  return convertPowerToDb(isBusy ? getMean(powers) : backgroundPower);
+  return isBusy ? getMean(powers) : backgroundPower;
+}
+
+/** Returns the A-weighted level that an impulse must stand out from. */
+export function estimateAmbientDb({ envelopes, blockCount }, impulseRanges, backgroundPower) {
+  return convertPowerToDb(
+    estimateAmbientPower(envelopes.aWeighted, { blockCount, impulseRanges, backgroundPower }),
+  );
 }

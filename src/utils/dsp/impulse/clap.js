@@ -1,9 +1,9 @@
-import { convertPowerToDb } from '../../acoustics/decibels';
+import { convertDbToPower, convertPowerToDb } from '../../acoustics/decibels';
 import { getMean } from '../../statistics';
-import { estimateAmbientDb } from './background';
+import { estimateAmbientDb, estimateAmbientPower } from './background';
 import { findReboundIndex, hasCliff } from './clapShape';
 import { getClippedShares, restoreClippedPower } from './clipping';
-import { countBlocks } from './envelope';
+import { countBlocks, getMeanPower } from './envelope';
 import { hasBackgroundDip, hasDigitalSilence, isBackgroundMuted } from './noiseGate';
 import { findImpulseTail, measureOctaveDecay } from './octaveDecay';
 import { shrinkToWideBand } from './reverbTime';
@@ -24,6 +24,9 @@ const MAX_RT60_SEC = 4;
 const MAX_OCTAVE_RATIO = 2.2;
 // The time after a decay in which a gate or gain control shows as a dip in the background.
 const DIP_BLOCKS = countBlocks(350);
+// Unsteady sound cannot be subtracted, so it must lie under the T20 range of the clap's first 100 ms.
+const MIN_UNSTEADY_MARGIN_RATIO = convertDbToPower(30);
+const EARLY_BLOCKS = countBlocks(100);
 
 function isPlausible(octaveTimesSec) {
   const rt60Sec = getMean(octaveTimesSec);
@@ -40,6 +43,21 @@ function isGated(capture, { startIndex, endIndex, peak }, { decayEndIndex, backg
     hasCliff(capture.envelopes.aWeighted, decayRange, backgroundPower) ||
     hasBackgroundDip(capture, dipRange, startIndex)
   );
+}
+
+// Talking is strongest in these octaves, where a clap is weak, so the A-weighted margin hides it.
+function isMasked({ envelopes, blockCount }, clapRange, backgroundPowers) {
+  const { startIndex } = clapRange;
+  return Object.keys(OCTAVE_BANDS).some((name) => {
+    const backgroundPower = backgroundPowers[name];
+    const ambientPower = estimateAmbientPower(envelopes[name], {
+      blockCount,
+      impulseRanges: [clapRange],
+      backgroundPower,
+    });
+    const clapPower = getMeanPower(envelopes[name], startIndex, startIndex + EARLY_BLOCKS);
+    return ambientPower > backgroundPower && clapPower < MIN_UNSTEADY_MARGIN_RATIO * ambientPower;
+  });
 }
 
 function measureDecay(capture, impulse, backgroundPowers) {
@@ -100,7 +118,9 @@ export function measureClap(capture, impulse, backgroundPowers) {
   const clapRange = { startIndex: impulse.startIndex, endIndex: decay.decayEndIndex };
   const ambientDb = estimateAmbientDb(capture, [clapRange], backgroundPowers.aWeighted);
   const marginDb = impulse.peak.levelDb - ambientDb;
-  if (marginDb < MIN_PEAK_ABOVE_BACKGROUND_DB) return { errorCode: 'tooSoft' };
+  if (marginDb < MIN_PEAK_ABOVE_BACKGROUND_DB || isMasked(capture, clapRange, backgroundPowers)) {
+    return { errorCode: 'tooSoft' };
+  }
   const isApproximate = decay.isApproximate || marginDb < MIN_EXACT_PEAK_ABOVE_BACKGROUND_DB;
   return { ...decay, isApproximate };
 }
