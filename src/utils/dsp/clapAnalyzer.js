@@ -1,5 +1,5 @@
 import { estimateBackgroundPower } from './impulse/background';
-import { measureClap, OCTAVE_BANDS } from './impulse/clap';
+import { measureClaps, OCTAVE_BANDS } from './impulse/clap';
 import { getDisplayCurve } from './impulse/displayCurve';
 import { countBlocks } from './impulse/envelope';
 import { createImpulseAnalyzer } from './impulse/impulseAnalyzer';
@@ -23,9 +23,10 @@ function findClaps(capture) {
   const impulses = findImpulses(envelopes.aWeighted, { blockCount, backgroundPower })
     .filter(({ startIndex }) => startIndex >= firstOnsetIndex)
     .sort((first, second) => second.peak.power - first.peak.power);
-  return impulses
-    .filter(({ peak }) => peak.levelDb >= impulses[0].peak.levelDb - CLAP_LEVEL_RANGE_DB)
-    .map((impulse) => ({ impulse, ...measureClap(capture, impulse, backgroundPowers) }));
+  const loudImpulses = impulses.filter(
+    ({ peak }) => peak.levelDb >= impulses[0].peak.levelDb - CLAP_LEVEL_RANGE_DB,
+  );
+  return measureClaps(capture, loudImpulses, backgroundPowers);
 }
 
 function evaluateCapture(capture) {

@@ -139,6 +139,11 @@ test('two equal claps 150 ms apart give the RT60 of the room', () => {
   expect(getRelativeError(measure(samples), 0.5)).toBeLessThan(0.15);
 });
 
+test('three claps 0.6 s apart give the RT60 of the room', () => {
+  const claps = [0.6, 1.2, 1.8].map((startSec, seed) => createClap({ startSec, seed: seed + 1 }));
+  expect(getRelativeError(measure(render(claps, { durationSec: 2.6 })), 0.5)).toBeLessThan(0.1);
+});
+
 test('a second clap or an early end gives a close value or none', () => {
   const secondClapArbitrary = fc.record({
     startSec: fc.integer({ min: 700, max: 1500 }).map((startMs) => startMs / 1000),

@@ -46,13 +46,12 @@ function isGated(capture, { startIndex, endIndex, peak }, { decayEndIndex, backg
 }
 
 // Talking is strongest in these octaves, where a clap is weak, so the A-weighted margin hides it.
-function isMasked({ envelopes, blockCount }, clapRange, backgroundPowers) {
-  const { startIndex } = clapRange;
+function isMasked({ envelopes, blockCount }, { startIndex }, { impulseRanges, backgroundPowers }) {
   return Object.keys(OCTAVE_BANDS).some((name) => {
     const backgroundPower = backgroundPowers[name];
     const ambientPower = estimateAmbientPower(envelopes[name], {
       blockCount,
-      impulseRanges: [clapRange],
+      impulseRanges,
       backgroundPower,
     });
     const clapPower = getMeanPower(envelopes[name], startIndex, startIndex + EARLY_BLOCKS);
@@ -94,33 +93,57 @@ function measureDecay(capture, impulse, backgroundPowers) {
   if (!isPlausible(timesSec)) return { errorCode: 'unclearDecay' };
 
   const wideBand = measureOctaveDecay(wideBandEnvelope, { backgroundPower, wideBandTail });
-  const rt60Sec = wideBand
-    ? shrinkToWideBand(getMean(timesSec), wideBand.t20Blocks * capture.blockSec)
-    : getMean(timesSec);
+  const octaveMeanSec = getMean(timesSec);
+  const wideBandSec = wideBand ? wideBand.t20Blocks * capture.blockSec : octaveMeanSec;
+  // A background that swells after the clap lengthens the octaves, which clear it by less.
+  if (octaveMeanSec > MAX_OCTAVE_RATIO * wideBandSec) return { errorCode: 'unclearDecay' };
+  const rt60Sec = shrinkToWideBand(octaveMeanSec, wideBandSec);
   return { rt60Sec, decayEndIndex, isApproximate: isOctaveMissing };
 }
 
-/**
- * Measures one impulse. `backgroundPowers` has the background of each of the capture's envelopes.
- * Returns `{ rt60Sec, isApproximate, decayEndIndex }` or `{ errorCode }`.
- */
-export function measureClap(capture, impulse, backgroundPowers) {
-  const envelope = capture.envelopes.aWeighted;
+function measureClap(capture, impulse, backgroundPowers) {
   const backgroundDb = convertPowerToDb(backgroundPowers.aWeighted);
   if (impulse.peak.levelDb - backgroundDb < MIN_PEAK_ABOVE_BACKGROUND_DB) {
     return { errorCode: 'tooSoft' };
   }
+  const endIndex = findReboundIndex(
+    capture.envelopes.aWeighted,
+    impulse,
+    backgroundPowers.aWeighted,
+  );
+  return measureDecay(capture, { ...impulse, endIndex }, backgroundPowers);
+}
 
-  const endIndex = findReboundIndex(envelope, impulse, backgroundPowers.aWeighted);
-  const decay = measureDecay(capture, { ...impulse, endIndex }, backgroundPowers);
-  if (decay.errorCode) return decay;
+/**
+ * Measures each of `impulses`. `backgroundPowers` has the background of each of the capture's
+ * envelopes. Returns `{ impulse, rt60Sec, isApproximate, decayEndIndex }` or
+ * `{ impulse, errorCode }` for each.
+ */
+export function measureClaps(capture, impulses, backgroundPowers) {
+  const claps = impulses.map((impulse) => ({
+    impulse,
+    ...measureClap(capture, impulse, backgroundPowers),
+  }));
+  // A repeated clap is no ambient sound.
+  const impulseRanges = claps
+    .filter(({ errorCode }) => !errorCode)
+    .map(({ impulse, decayEndIndex }) => ({
+      startIndex: impulse.startIndex,
+      endIndex: decayEndIndex,
+    }));
+  const ambientDb = estimateAmbientDb(capture, impulseRanges, backgroundPowers.aWeighted);
 
-  const clapRange = { startIndex: impulse.startIndex, endIndex: decay.decayEndIndex };
-  const ambientDb = estimateAmbientDb(capture, [clapRange], backgroundPowers.aWeighted);
-  const marginDb = impulse.peak.levelDb - ambientDb;
-  if (marginDb < MIN_PEAK_ABOVE_BACKGROUND_DB || isMasked(capture, clapRange, backgroundPowers)) {
-    return { errorCode: 'tooSoft' };
-  }
-  const isApproximate = decay.isApproximate || marginDb < MIN_EXACT_PEAK_ABOVE_BACKGROUND_DB;
-  return { ...decay, isApproximate };
+  return claps.map((clap) => {
+    if (clap.errorCode) return clap;
+    const { impulse } = clap;
+    const marginDb = impulse.peak.levelDb - ambientDb;
+    if (
+      marginDb < MIN_PEAK_ABOVE_BACKGROUND_DB ||
+      isMasked(capture, impulse, { impulseRanges, backgroundPowers })
+    ) {
+      return { impulse, errorCode: 'tooSoft' };
+    }
+    const isApproximate = clap.isApproximate || marginDb < MIN_EXACT_PEAK_ABOVE_BACKGROUND_DB;
+    return { ...clap, isApproximate };
+  });
 }
