@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
-import { selectMapDraft } from '../../src/utils/soundMap/mapDraft';
+import { selectMapDraft } from '../../src/utils/store/mapDraftSlice';
 import { DrawnRoom } from '../soundMap/DrawnRoom';
 import { createFakePermission } from './permission';
 

@@ -1,7 +1,7 @@
 import { getSurfaceOutline, getZone } from '../../src/utils/geometry/surfaceZones';
-import { getPlanarDistance } from '../../src/utils/geometry/vectors';
-import { selectMapDraft } from '../../src/utils/soundMap/mapDraft';
+import { getPlanarDistanceM } from '../../src/utils/geometry/vectors';
 import { getMapRecords } from '../../src/utils/soundMap/records';
+import { selectMapDraft } from '../../src/utils/store/mapDraftSlice';
 import { getSweepPoints } from '../soundMap/framePath';
 import { createSoundField } from '../soundMap/soundField';
 
@@ -41,7 +41,7 @@ function createMapSource({ scenario, ownerDetail, sampleRateHz, seed, services, 
 function createDemoMap({ surface, levelDb, dominantBand, leaks }) {
   const points = getSweepPoints(surface);
   const getLeakDb = (position, { spotIndex, excessDb }) =>
-    excessDb * 2 ** (-4 * getPlanarDistance(position, points[spotIndex]));
+    excessDb * 2 ** (-4 * getPlanarDistanceM(position, points[spotIndex]));
   const spots = points.map((position) => ({
     position,
     levelDb: levelDb + Math.max(0, ...leaks.map((leak) => getLeakDb(position, leak))),

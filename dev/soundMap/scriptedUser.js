@@ -5,11 +5,12 @@ import { getGridPositions, TYPICAL_SURFACE_SIZES } from '../../src/utils/geometr
 import {
   addVectors,
   getLength,
-  getPlanarDistance,
+  getPlanarDistanceM,
   subtractVectors,
   ZERO_VECTOR,
 } from '../../src/utils/geometry/vectors';
-import { getMapStep, selectMapDraft } from '../../src/utils/soundMap/mapDraft';
+import { getMapStep } from '../../src/utils/soundMap/mapDraft';
+import { selectMapDraft } from '../../src/utils/store/mapDraftSlice';
 import { selectLockOwnerId } from '../../src/utils/store/selectors';
 import { createValueStore } from '../../src/utils/valueStore';
 import { createRandom } from '../signals/random';
@@ -27,7 +28,7 @@ function getSpotPoint({ mode, surface, spots }, spotIndex) {
   if (mode !== 'tracked') return spots[spotIndex].position;
   const points = getSweepPoints(surface);
   const position = addVectors(points[0], spots[spotIndex].position);
-  const distancesM = points.map((point) => getPlanarDistance(point, position));
+  const distancesM = points.map((point) => getPlanarDistanceM(point, position));
   return points[distancesM.indexOf(Math.min(...distancesM))];
 }
 

@@ -2,16 +2,16 @@ import { evaluateMap } from '../../src/utils/acoustics/hotspots';
 import { FULL_SCALE_DB } from '../../src/utils/dsp/constants';
 import { createSurfaceTracker } from '../../src/utils/geometry/surfaceTracker';
 import { addVectors, ZERO_VECTOR } from '../../src/utils/geometry/vectors';
+import { getMapStep } from '../../src/utils/soundMap/mapDraft';
+import { createSpotAnalyzer } from '../../src/utils/soundMap/spotAnalyzer';
+import { createSweepAnalyzer } from '../../src/utils/soundMap/sweepAnalyzer';
 import {
   addSpot,
   closeLoop,
-  getMapStep,
   mapDraftReducer,
   recordHold,
   startMap,
-} from '../../src/utils/soundMap/mapDraft';
-import { createSpotAnalyzer } from '../../src/utils/soundMap/spotAnalyzer';
-import { createSweepAnalyzer } from '../../src/utils/soundMap/sweepAnalyzer';
+} from '../../src/utils/store/mapDraftSlice';
 import { getHoldPosition, getMicrophonePosition } from './framePath';
 import { createHand } from './hand';
 import { createMotionSensor } from './motionSensor';

@@ -35,12 +35,12 @@ function writeDirectory(recordingsByName) {
   return directory;
 }
 
-const diagnose = (recordingsByName) =>
+const analyzeDirectory = (recordingsByName) =>
   diagnosisMode.analyzePath(writeDirectory(recordingsByName), options);
 
 describe('diagnosis', () => {
   test('grades a directory of recordings', () => {
-    const result = diagnose({
+    const result = analyzeDirectory({
       'centre.wav': createRecording(),
       'window.wav': createRecording({ backgroundDb: 45 }),
       'neighbour.wav': createRecording(),
@@ -59,7 +59,7 @@ describe('diagnosis', () => {
   });
 
   test('reports a failed step and leaves it unmeasured', () => {
-    const result = diagnose({
+    const result = analyzeDirectory({
       'centre.wav': createRecording(),
       'neighbour.wav': { ...createRecording(), sampleRateHz: 16000 },
     });
@@ -74,14 +74,14 @@ describe('diagnosis', () => {
     const tone = createToneSource({ sampleRateHz, frequencyHz: 500, levelDb: 70 }).readSamples(
       6000,
     );
-    const result = diagnose({
+    const result = analyzeDirectory({
       'centre.wav': createRecording({ samples: tone, startTimesSec: [0.8] }),
     });
     expect(result.disturbedPositions).toEqual(['centre']);
   });
 
   test('refuses a directory without any step file', () => {
-    expect(() => diagnose({})).toThrow(/room-.* has none of centre\.wav/);
+    expect(() => analyzeDirectory({})).toThrow(/room-.* has none of centre\.wav/);
   });
 });
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { ZERO_VECTOR } from '../utils/geometry/vectors';
-import { addSpot, selectMapDraft } from '../utils/soundMap/mapDraft';
 import { createSweepAnalyzer } from '../utils/soundMap/sweepAnalyzer';
+import { addSpot, selectMapDraft } from '../utils/store/mapDraftSlice';
 import { useMapCapture } from './useMapCapture';
 import { useServices } from './useServices';
 

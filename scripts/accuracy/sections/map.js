@@ -1,7 +1,7 @@
 import { createRandom } from '../../../dev/signals/random';
 import { getFrameEdges, getFrameHolds } from '../../../dev/soundMap/framePath';
 import { simulateSweep } from '../../../dev/soundMap/simulatedSweep';
-import { getPlanarDistance, interpolateVectors } from '../../../src/utils/geometry/vectors';
+import { getPlanarDistanceM, interpolateVectors } from '../../../src/utils/geometry/vectors';
 import { clampValue, getMean, getMedian, getPercentile } from '../../../src/utils/statistics';
 
 // Each count is run with a slit and again without one.
@@ -49,7 +49,7 @@ function getSlitDistanceM(position, { start, end }) {
   const nearestPoint = position.map((value, axis) =>
     clampValue(value, Math.min(start[axis], end[axis]), Math.max(start[axis], end[axis])),
   );
-  return getPlanarDistance(position, nearestPoint);
+  return getPlanarDistanceM(position, nearestPoint);
 }
 
 function runScenario(random, hasSlit) {
@@ -74,7 +74,7 @@ function measureMetrics({ seed }) {
   const results = [...leakResults, ...leakFreeResults];
   const getRate = (items, predicate) => items.filter(predicate).length / items.length;
   const trackingErrorsM = results.flatMap(({ spots }) =>
-    spots.map((spot) => getPlanarDistance(spot.trackedPosition, spot.truePosition)),
+    spots.map((spot) => getPlanarDistanceM(spot.trackedPosition, spot.truePosition)),
   );
   return [
     {

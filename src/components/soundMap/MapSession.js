@@ -13,7 +13,7 @@ import { useNavigation } from '../../hooks/useNavigation';
 import { useServices } from '../../hooks/useServices';
 import { useSurfaceTracking } from '../../hooks/useSurfaceTracking';
 import { useTheme } from '../../hooks/useTheme';
-import { discardMap, undoMapChange } from '../../utils/soundMap/mapDraft';
+import { discardMap, undoMapChange } from '../../utils/store/mapDraftSlice';
 import { SIZES } from '../../utils/theme';
 import { formatMapSummary } from '../../utils/wording/soundMap';
 import { Badge } from '../common/Badge';

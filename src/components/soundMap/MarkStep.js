@@ -13,7 +13,8 @@ import {
   getSurfaceOutline,
 } from '../../utils/geometry/surfaceZones';
 import { ZERO_VECTOR } from '../../utils/geometry/vectors';
-import { addSpot, finishSpots, isNewPosition } from '../../utils/soundMap/mapDraft';
+import { isNewPosition } from '../../utils/soundMap/mapDraft';
+import { addSpot, finishSpots } from '../../utils/store/mapDraftSlice';
 import { getMarkPrompt } from '../../utils/wording/soundMapSteps';
 import { Button, ButtonRow } from '../common/Button';
 import { MapPrompt, MapSheet } from './MapSheet';

@@ -4,12 +4,8 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useMapAccess } from '../../hooks/useMapAccess';
 import { ThemeContext, THEMES } from '../../hooks/useTheme';
-import {
-  discardMap,
-  MODES_BY_CAPABILITY,
-  selectMapDraft,
-  startMap,
-} from '../../utils/soundMap/mapDraft';
+import { MODES_BY_CAPABILITY } from '../../utils/soundMap/mapDraft';
+import { discardMap, selectMapDraft, startMap } from '../../utils/store/mapDraftSlice';
 import { EmptyState } from '../common/EmptyState';
 import { PermissionNotice } from '../common/PermissionNotice';
 import { Screen } from '../common/Screen';

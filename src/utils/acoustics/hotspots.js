@@ -1,7 +1,7 @@
 // A spot is `{ position, holds, isSkipped }`, with the octave bands of each hold in `holds`.
 import { MICROPHONE_FLOOR_DB } from '../dsp/constants';
 import { CORNER_ZONES, getSurfaceOutline, getZone } from '../geometry/surfaceZones';
-import { getPlanarDistance } from '../geometry/vectors';
+import { getPlanarDistanceM } from '../geometry/vectors';
 import { getMedian, getPercentile } from '../statistics';
 import { getBandGroupLevelDb, getDominantBand, OCTAVE_CENTRES_HZ } from './bands';
 import { sumLevelsDb } from './decibels';
@@ -121,7 +121,7 @@ export function findLeaks(map) {
   const leaks = [];
   for (const spot of rankSpots(map)) {
     const isNewLeak = leaks.every(
-      ({ position }) => getPlanarDistance(position, spot.position) > SAME_LEAK_DISTANCE_M,
+      ({ position }) => getPlanarDistanceM(position, spot.position) > SAME_LEAK_DISTANCE_M,
     );
     const { isSkipped } = map.spots[spot.spotIndex];
     if (spot.excessDb >= minExcessDb && isNewLeak && !isSkipped) leaks.push(spot);
@@ -133,7 +133,7 @@ export function findLeaks(map) {
 export function findComparisonSpotIndex(spots, position) {
   const medianDb = getMedian(spots.map(getSpotLevelDb));
   const distancesM = spots.map((spot) =>
-    getSpotLevelDb(spot) <= medianDb ? getPlanarDistance(spot.position, position) : Infinity,
+    getSpotLevelDb(spot) <= medianDb ? getPlanarDistanceM(spot.position, position) : Infinity,
   );
   return distancesM.indexOf(Math.min(...distancesM));
 }

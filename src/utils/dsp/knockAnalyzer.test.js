@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { splitSamples } from '../../../dev/signals/buffers';
 import { synthesizeClap } from '../../../dev/signals/clap';
 import { synthesizeKnock } from '../../../dev/signals/knock';
 import { renderScene } from '../../../dev/signals/scene';
@@ -19,20 +20,18 @@ function repeatSound(samples, startTimesSec = START_TIMES_SEC) {
   return startTimesSec.map((startSec) => ({ samples, startSec }));
 }
 
-function render(sounds, options) {
+function renderSounds(sounds, options) {
   const defaults = { sampleRateHz: SAMPLE_RATE_HZ, durationSec: 2, backgroundDb: 35 };
   return renderScene({ ...defaults, sounds, ...options });
 }
 
-function analyze(samples, { sampleRateHz = SAMPLE_RATE_HZ, bufferLength = 4800 } = {}) {
+function analyzeSamples(samples, { sampleRateHz = SAMPLE_RATE_HZ, bufferLength = 4800 } = {}) {
   const analyzer = createKnockAnalyzer({ sampleRateHz, fullScaleDb: FULL_SCALE_DB });
-  for (let offset = 0; offset < samples.length; offset += bufferLength) {
-    analyzer.addSamples(samples.subarray(offset, offset + bufferLength));
-  }
+  for (const buffer of splitSamples(samples, bufferLength)) analyzer.addSamples(buffer);
   return analyzer;
 }
 
-const measure = (samples, options) => analyze(samples, options).getResult();
+const measureSamples = (samples, options) => analyzeSamples(samples, options).getResult();
 
 /** Changes the level by `gainDb` from `holdSec` after each knock until the next one. */
 function cutTails(samples, { holdSec, gainDb }) {
@@ -55,18 +54,20 @@ describe('clear knocks', () => {
     [90, 44100, 'standard'],
   ])('of %i ms at %i Hz are %s', (decayMs, sampleRateHz, expectedClass) => {
     const sounds = repeatSound(createKnock({ sampleRateHz, decayMs }));
-    const result = measure(render(sounds, { sampleRateHz }), { sampleRateHz });
+    const result = measureSamples(renderSounds(sounds, { sampleRateHz }), { sampleRateHz });
     // The attack adds a few milliseconds, and a 10 ms window ripples with the waveform.
     expect(Math.abs(result.decayMs - decayMs)).toBeLessThan(4 + 0.04 * decayMs);
     expect(classifyWall(result)).toBe(expectedClass);
   });
 
   test('give the level of the loudest A-weighted 10 ms', () => {
-    expect(measure(render(repeatSound(createKnock()))).peakDb).toBeCloseTo(80, 0);
+    expect(measureSamples(renderSounds(repeatSound(createKnock()))).peakDb).toBeCloseTo(80, 0);
   });
 
   test('give a chart that starts at the peak', () => {
-    const { stepMs, levelsDb } = measure(render(repeatSound(createKnock()))).decayCurve;
+    const { stepMs, levelsDb } = measureSamples(
+      renderSounds(repeatSound(createKnock())),
+    ).decayCurve;
     expect(levelsDb[0]).toBe(0);
     expect(levelsDb[30 / stepMs]).toBeCloseTo(-20, -1);
     expect(levelsDb.length).toBeLessThanOrEqual(100);
@@ -74,45 +75,61 @@ describe('clear knocks', () => {
 
   test('are measured when each one interrupts the decay of the last', () => {
     const sounds = repeatSound(createKnock({ decayMs: 250 }), [0.8, 1, 1.2]);
-    expect(Math.abs(measure(render(sounds)).decayMs - 250)).toBeLessThan(25);
+    expect(Math.abs(measureSamples(renderSounds(sounds)).decayMs - 250)).toBeLessThan(25);
   });
 
   test('are measured with a DC offset', () => {
-    const samples = render(repeatSound(createKnock())).map((sample) => sample + 0.05);
-    expect(classifyWall(measure(samples))).toBe('heavy');
+    const samples = renderSounds(repeatSound(createKnock())).map((sample) => sample + 0.05);
+    expect(classifyWall(measureSamples(samples))).toBe('heavy');
   });
 
   test('are measured in a file that is padded with zeros', () => {
-    const samples = render(repeatSound(createKnock())).fill(0, 1.7 * SAMPLE_RATE_HZ);
-    expect(classifyWall(measure(samples))).toBe('heavy');
+    const samples = renderSounds(repeatSound(createKnock())).fill(0, 1.7 * SAMPLE_RATE_HZ);
+    expect(classifyWall(measureSamples(samples))).toBe('heavy');
   });
 
   test('are heavy over an echo that is 25 dB weaker', () => {
     const echo = synthesizeClap({ sampleRateHz: SAMPLE_RATE_HZ, peakDb: 62, rt60Sec: 0.8 });
     const sounds = [...repeatSound(createKnock()), ...repeatSound(echo)];
-    expect(classifyWall(measure(render(sounds)))).toBe('heavy');
+    expect(classifyWall(measureSamples(renderSounds(sounds)))).toBe('heavy');
   });
 
   test('give identical results in buffers of 1, 441, 4,800 and 50,000 samples', () => {
-    const samples = render(repeatSound(createKnock(), [0.55, 0.7, 0.85]), { durationSec: 1.5 });
-    const results = [1, 441, 4800, 50000].map((bufferLength) => measure(samples, { bufferLength }));
+    const samples = renderSounds(repeatSound(createKnock(), [0.55, 0.7, 0.85]), {
+      durationSec: 1.5,
+    });
+    const results = [1, 441, 4800, 50000].map((bufferLength) =>
+      measureSamples(samples, { bufferLength }),
+    );
     expect(results[0].valid).toBe(true);
     results.forEach((result) => expect(result).toEqual(results[0]));
   });
 });
 
-describe('a failed try', () => {
-  const renderSlowKnocks = () => render(repeatSound(createKnock({ decayMs: 150 })));
+describe('a failed attempt', () => {
+  const renderSlowKnocks = () => renderSounds(repeatSound(createKnock({ decayMs: 150 })));
   const weakKnock = createKnock({ peakDb: 52 });
 
   test.each([
     ['no samples', 'noKnock', () => new Float32Array(0)],
     ['only zeros', 'noKnock', () => new Float32Array(SAMPLE_RATE_HZ)],
-    ['only background', 'noKnock', () => render([])],
-    ['a tap and one knock', 'tooFewKnocks', () => render(repeatSound(createKnock(), [0.2, 1]))],
-    ['knocks 17 dB above ambient', 'tooSoft', () => render(repeatSound(weakKnock))],
-    ['clipping', 'clipped', () => clipSamples(render(repeatSound(createKnock({ peakDb: 105 }))))],
-    ['clipping at 5%', 'clipped', () => clipSamples(render(repeatSound(createKnock())), 0.05)],
+    ['only background', 'noKnock', () => renderSounds([])],
+    [
+      'a tap and one knock',
+      'tooFewKnocks',
+      () => renderSounds(repeatSound(createKnock(), [0.2, 1])),
+    ],
+    ['knocks 17 dB above ambient', 'tooSoft', () => renderSounds(repeatSound(weakKnock))],
+    [
+      'clipping',
+      'clipped',
+      () => clipSamples(renderSounds(repeatSound(createKnock({ peakDb: 105 })))),
+    ],
+    [
+      'clipping at 5%',
+      'clipped',
+      () => clipSamples(renderSounds(repeatSound(createKnock())), 0.05),
+    ],
     [
       'a 150 ms knock zeroed after 40 ms',
       'gated',
@@ -126,18 +143,19 @@ describe('a failed try', () => {
     [
       'a 150 ms knock that stops after 40 ms over steady noise',
       'gated',
-      () => render(repeatSound(createKnock({ decayMs: 150 }).subarray(0, 0.04 * SAMPLE_RATE_HZ))),
+      () =>
+        renderSounds(repeatSound(createKnock({ decayMs: 150 }).subarray(0, 0.04 * SAMPLE_RATE_HZ))),
     ],
     [
       'zeros around the knocks',
       'gated',
-      () => render(repeatSound(createKnock()), { backgroundDb: -Infinity }),
+      () => renderSounds(repeatSound(createKnock()), { backgroundDb: -Infinity }),
     ],
     [
       'two knocks that disagree',
       'unclearDecay',
       () =>
-        render([
+        renderSounds([
           { samples: createKnock({ decayMs: 20 }), startSec: 0.6 },
           { samples: createKnock({ decayMs: 90 }), startSec: 1.2 },
         ]),
@@ -147,20 +165,24 @@ describe('a failed try', () => {
       'clipped',
       () =>
         clipSamples(
-          render([
+          renderSounds([
             ...repeatSound(createKnock({ peakDb: 105 })),
             ...repeatSound(createKnock({ peakDb: 70 }), [0.8, 1.2]),
           ]),
         ),
     ],
   ])('with %s gives %s', (_, errorCode, createSamples) => {
-    expect(measure(createSamples())).toMatchObject({ valid: false, decayMs: null, errorCode });
+    expect(measureSamples(createSamples())).toMatchObject({
+      valid: false,
+      decayMs: null,
+      errorCode,
+    });
   });
 
   test('with only talking is unmeasured', () => {
     const source = createSpeechSource({ sampleRateHz: SAMPLE_RATE_HZ, levelDb: 65 });
     const speech = { samples: source.readSamples(3 * SAMPLE_RATE_HZ), startSec: 0.5 };
-    expect(measure(render([speech], { durationSec: 3.5 })).valid).toBe(false);
+    expect(measureSamples(renderSounds([speech], { durationSec: 3.5 })).valid).toBe(false);
   });
 });
 
@@ -176,8 +198,10 @@ test('a decay of 90 ms or more is never heavy, at any strength and with any cut'
   });
   fc.assert(
     fc.property(knockArbitrary, cutArbitrary, (knock, cut) => {
-      const samples = clipSamples(render(repeatSound(createKnock(knock)), { seed: knock.seed }));
-      expect(classifyWall(measure(cutTails(samples, cut)))).not.toBe('heavy');
+      const samples = clipSamples(
+        renderSounds(repeatSound(createKnock(knock)), { seed: knock.seed }),
+      );
+      expect(classifyWall(measureSamples(cutTails(samples, cut)))).not.toBe('heavy');
     }),
     { numRuns: 20 },
   );
@@ -189,19 +213,21 @@ describe('the live state', () => {
       { samples: createKnock({ peakDb: 105 }), startSec: 0.6 },
       { samples: createKnock({ peakDb: 85 }), startSec: 1 },
     ];
-    const { knocks } = analyze(clipSamples(render(sounds, { durationSec: 1.2 }))).getLiveState();
+    const { knocks } = analyzeSamples(
+      clipSamples(renderSounds(sounds, { durationSec: 1.2 })),
+    ).getLiveState();
     expect(knocks).toEqual([{ valid: false, errorCode: 'clipped' }, { valid: true }]);
   });
 
   test('is complete once three valid knocks have decayed', () => {
-    const liveState = analyze(render(repeatSound(createKnock()))).getLiveState();
+    const liveState = analyzeSamples(renderSounds(repeatSound(createKnock()))).getLiveState();
     expect(liveState).toMatchObject({ isComplete: true, progress: 1, remainingSec: 0 });
   });
 
   test('is complete after the lead-in and 8 s without knocks', () => {
-    const analyzer = analyze(render([], { durationSec: 8.4 }));
+    const analyzer = analyzeSamples(renderSounds([], { durationSec: 8.4 }));
     expect(analyzer.getLiveState().isComplete).toBe(false);
-    analyzer.addSamples(render([], { durationSec: 0.2 }));
+    analyzer.addSamples(renderSounds([], { durationSec: 0.2 }));
     expect(analyzer.getLiveState().isComplete).toBe(true);
   });
 });

@@ -35,12 +35,17 @@ function integrateMotion(motion, lastSample, sample) {
     durationSec: motion.durationSec + stepSec,
     velocity,
     displacement: addVectors(motion.displacement, meanVelocity, stepSec),
-    peakSpeed: Math.max(motion.peakSpeed, getLength(velocity)),
+    peakSpeedMPerSec: Math.max(motion.peakSpeedMPerSec, getLength(velocity)),
   };
 }
 
 function integrateSamples(samples) {
-  let motion = { durationSec: 0, velocity: ZERO_VECTOR, displacement: ZERO_VECTOR, peakSpeed: 0 };
+  let motion = {
+    durationSec: 0,
+    velocity: ZERO_VECTOR,
+    displacement: ZERO_VECTOR,
+    peakSpeedMPerSec: 0,
+  };
   for (let index = 1; index < samples.length; index++) {
     motion = integrateMotion(motion, samples[index - 1], samples[index]);
   }
@@ -63,9 +68,10 @@ function getCorrectedDisplacement({ displacement, velocity, durationSec }) {
 }
 
 /** At a constant speed the accelerometer reads as it does at rest. */
-function isCoasting({ velocity, peakSpeed, durationSec }) {
-  const residualSpeed = RESIDUAL_SPEED_M_PER_SEC + RESIDUAL_ACCELERATION_M_PER_SEC2 * durationSec;
-  return getLength(velocity) > Math.max(residualSpeed, 0.6 * peakSpeed);
+function isAtConstantSpeed({ velocity, peakSpeedMPerSec, durationSec }) {
+  const residualSpeedMPerSec =
+    RESIDUAL_SPEED_M_PER_SEC + RESIDUAL_ACCELERATION_M_PER_SEC2 * durationSec;
+  return getLength(velocity) > Math.max(residualSpeedMPerSec, 0.6 * peakSpeedMPerSec);
 }
 
 /**
@@ -77,7 +83,7 @@ export function createMoveTracker() {
   let recentSamples = [];
   let lastTimeSec = -Infinity;
   let bias = ZERO_VECTOR;
-  let quietSec = 0;
+  let belowThresholdSec = 0;
   let restPosition = ZERO_VECTOR;
   // The move in progress, and a copy of it from when its acceleration last exceeded the threshold.
   let motion = null;
@@ -91,10 +97,10 @@ export function createMoveTracker() {
 
   function trackMove() {
     if (motion) motion = integrateMotion(motion, ...recentSamples.slice(-2));
-    else if (quietSec === 0) motion = integrateSamples(recentSamples);
+    else if (belowThresholdSec === 0) motion = integrateSamples(recentSamples);
     else return;
 
-    if (quietSec === 0 || isCoasting(motion)) activeMotion = motion;
+    if (belowThresholdSec === 0 || isAtConstantSpeed(motion)) activeMotion = motion;
     if (activeMotion.durationSec > PRE_ROLL_SEC + MAX_MOVE_SEC) {
       loseTracking();
     } else if (motion.durationSec - activeMotion.durationSec >= SETTLE_SEC) {
@@ -120,13 +126,14 @@ export function createMoveTracker() {
     const worldAcceleration = rotateVector(rotation, subtractVectors(acceleration, bias));
     recentSamples.push({ timeSec, acceleration: worldAcceleration });
     if (stepSec > MAX_SAMPLE_GAP_SEC) {
-      quietSec = 0;
+      belowThresholdSec = 0;
       loseTracking();
       return;
     }
 
-    const isQuiet = getLength(getSmoothedAcceleration(recentSamples)) < MOVE_THRESHOLD_M_PER_SEC2;
-    quietSec = isQuiet ? quietSec + stepSec : 0;
+    const isBelowThreshold =
+      getLength(getSmoothedAcceleration(recentSamples)) < MOVE_THRESHOLD_M_PER_SEC2;
+    belowThresholdSec = isBelowThreshold ? belowThresholdSec + stepSec : 0;
     if (!isLost) trackMove();
     if (!motion) updateBias(rotation, stepSec);
   }
@@ -142,7 +149,7 @@ export function createMoveTracker() {
   function getState() {
     return {
       position: motion ? addVectors(restPosition, motion.displacement) : restPosition,
-      isStationary: !motion && quietSec >= SETTLE_SEC,
+      isStationary: !motion && belowThresholdSec >= SETTLE_SEC,
       isLost,
     };
   }

@@ -29,6 +29,6 @@ export function getLength(vector) {
 }
 
 /** Returns the distance between two points along the surface, which is the x-y plane. */
-export function getPlanarDistance(a, b) {
+export function getPlanarDistanceM(a, b) {
   return Math.hypot(a[0] - b[0], a[1] - b[1]);
 }

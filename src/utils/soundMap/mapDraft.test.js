@@ -1,20 +1,19 @@
 import * as v from 'valibot';
 import { getGridPositions } from '../geometry/surfaceZones';
-import { hotspotSchema } from '../store/schemas/hotspot';
-import { soundMapSchema } from '../store/schemas/soundMap';
-import { describeFinding, describeHotspot } from '../wording/soundMap';
 import {
   addSpot,
   closeLoop,
   finishSpots,
-  getMapStep,
   mapDraftReducer,
-  MAX_SPOT_COUNT,
   recordHold,
   skipCandidate,
   startMap,
   undoMapChange,
-} from './mapDraft';
+} from '../store/mapDraftSlice';
+import { hotspotSchema } from '../store/schemas/hotspot';
+import { soundMapSchema } from '../store/schemas/soundMap';
+import { describeFinding, describeHotspot } from '../wording/soundMap';
+import { getMapStep, MAX_SPOT_COUNT } from './mapDraft';
 import { getDraftMap, getMapRecords, getSurfaceMaps } from './records';
 
 const GRID = getGridPositions({ centre: [0, 0, 0], widthM: 1.7, heightM: 1.2 });

@@ -1,5 +1,5 @@
 import { getLoudLevelDb } from '../acoustics/hotspots';
-import { LEAD_IN_SEC } from '../dsp/constants';
+import { createCaptureWindow } from '../dsp/captureWindow';
 import { createHoldAnalyzer } from '../dsp/holdAnalyzer';
 
 // How long a loud hold must stay steady, and may last. A confirmation outlasts the peak of a
@@ -26,12 +26,8 @@ export function createNextHold({ sampleRateHz, fullScaleDb, spots, stepName }) {
 /** Measures the one spot that the map's `step` names. The lead-in holds the tap that started it. */
 export function createSpotAnalyzer({ sampleRateHz, fullScaleDb, spots, step }) {
   const hold = createNextHold({ sampleRateHz, fullScaleDb, spots, stepName: step.name });
-  let remainingLeadInLength = Math.round(LEAD_IN_SEC * sampleRateHz);
-
-  function addSamples(samples) {
-    hold.addSamples(samples.subarray(remainingLeadInLength));
-    remainingLeadInLength = Math.max(remainingLeadInLength - samples.length, 0);
-  }
+  const { selectSamples } = createCaptureWindow({ sampleRateHz, durationSec: Infinity });
+  const addSamples = (samples) => hold.addSamples(selectSamples(samples));
 
   return { addSamples, getLiveState: hold.getLiveState, getResult: hold.getResult };
 }

@@ -7,7 +7,7 @@ import { createNextHold } from './spotAnalyzer';
 const MAX_HOLD_SHIFT_M = 0.08;
 // Further from the surface than this, a level no longer belongs to one spot.
 const MAX_PULL_BACK_M = 0.25;
-const MAX_SENSOR_SILENCE_SEC = 0.5;
+const SENSOR_TIMEOUT_SEC = 0.5;
 
 /**
  * Runs a tracked sweep: wherever the microphone of `tracker` rests at a new position, it measures a
@@ -74,14 +74,14 @@ export function createSweepAnalyzer(options) {
     if (status === 'lost') return;
     const { sampleCount } = tracker.getState();
     // A stalled sensor would otherwise look like a steady hand.
-    const isSensorSilent =
+    const isSensorStalled =
       sampleCount === lastSensorEvent.sampleCount &&
-      elapsedSec - lastSensorEvent.timeSec > MAX_SENSOR_SILENCE_SEC;
+      elapsedSec - lastSensorEvent.timeSec > SENSOR_TIMEOUT_SEC;
     elapsedSec += samples.length / sampleRateHz;
     if (sampleCount !== lastSensorEvent.sampleCount) {
       lastSensorEvent = { sampleCount, timeSec: elapsedSec };
     }
-    if (isSensorSilent) {
+    if (isSensorStalled) {
       tracker.loseTracking();
       status = 'lost';
     } else {

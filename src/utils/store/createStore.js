@@ -1,10 +1,10 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 
-import { mapDraftReducer } from '../soundMap/mapDraft';
 import { createTaskQueue } from '../taskQueue';
 import { captureLockReducer } from './captureLockSlice';
 import { draftReducer } from './draftSlice';
+import { mapDraftReducer } from './mapDraftSlice';
 import { createPersistEngine, STORAGE_KEY } from './persistEngine';
 import { loadRecords } from './persistence';
 import { propertyListReducer } from './propertyListSlice';

@@ -1,6 +1,6 @@
-import { discardMap } from '../soundMap/mapDraft';
 import { updateSettings } from './changes';
 import { draftDiscarded } from './draftSlice';
+import { discardMap } from './mapDraftSlice';
 import { commitChange } from './persistence';
 import { EMPTY_RECORDS, formatTimestamp } from './records';
 import { DEFAULT_SETTINGS } from './schemas/settings';
