@@ -4,6 +4,8 @@ import { WaveFile } from 'wavefile';
 
 import { createRandom } from '../dev/signals/random';
 import { convertPowerToDb } from '../src/utils/acoustics/decibels';
+import { getPeakAmplitude } from '../src/utils/dsp/impulse/clipping';
+import { sumProducts } from '../src/utils/dsp/source/series';
 import { FUNDAMENTAL_HZ, TONE_FREQUENCIES_HZ } from '../src/utils/dsp/tonePlan';
 
 const OUTPUT_PATH = 'assets/test-signal.wav';
@@ -41,25 +43,15 @@ function synthesizePeriod(phasesRad) {
   return period;
 }
 
-function getPeak(samples) {
-  return samples.reduce((peak, sample) => Math.max(peak, Math.abs(sample)), 0);
-}
-
-function getDotProduct(first, second) {
-  let sum = 0;
-  for (let index = 0; index < first.length; index++) sum += first[index] * second[index];
-  return sum;
-}
-
 /** Moves `phasesRad` by `stepRad` in all, down the gradient of the norm with `exponent`. */
 function descendNorm(phasesRad, exponent, stepRad) {
   const period = synthesizePeriod(phasesRad);
-  const peak = getPeak(period);
+  const peak = getPeakAmplitude(period);
   const weights = period.map((sample) => (sample / peak) ** (exponent - 1));
   const gradient = phasesRad.map(
     (phaseRad, tone) =>
-      getDotProduct(weights, cosineTables[tone]) * Math.cos(phaseRad) -
-      getDotProduct(weights, sineTables[tone]) * Math.sin(phaseRad),
+      sumProducts(weights, cosineTables[tone], 0, PERIOD_LENGTH) * Math.cos(phaseRad) -
+      sumProducts(weights, sineTables[tone], 0, PERIOD_LENGTH) * Math.sin(phaseRad),
   );
   const gradientNorm = Math.hypot(...gradient);
   return phasesRad.map((phaseRad, tone) => phaseRad - (stepRad * gradient[tone]) / gradientNorm);
@@ -82,7 +74,7 @@ function findLowCrestPhases() {
 }
 
 const period = synthesizePeriod(findLowCrestPhases());
-const peak = getPeak(period);
+const peak = getPeakAmplitude(period);
 const samples = Int16Array.from({ length: DURATION_SEC * SAMPLE_RATE_HZ }, (_, index) =>
   Math.round((period[index % PERIOD_LENGTH] / peak) * PEAK_VALUE),
 );

@@ -7,6 +7,7 @@ import {
   subtractVectors,
   ZERO_VECTOR,
 } from '../../src/utils/geometry/vectors';
+import { clampValue } from '../../src/utils/statistics';
 
 const DERIVATIVE_STEP_SEC = 0.001;
 
@@ -37,7 +38,7 @@ export function createHand({ position, random, driftMPerSec = 0 }) {
   function getState(timeSec) {
     const { startSec, durationSec, from, to } = move;
     const elapsedSec = timeSec - startSec;
-    const fraction = getMoveFraction(Math.min(Math.max(elapsedSec / durationSec, 0), 1));
+    const fraction = getMoveFraction(clampValue(elapsedSec / durationSec, 0, 1));
     return {
       position: interpolateVectors(
         addVectors(from.position, from.drift, elapsedSec),

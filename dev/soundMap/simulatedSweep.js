@@ -53,7 +53,7 @@ export function simulateSweep({ holds, field, random, sensorErrors }) {
     draft = mapDraftReducer(draft, action);
   }
 
-  function advanceWhile(shouldAdvance) {
+  function advanceTimeWhile(shouldAdvance) {
     while (shouldAdvance()) {
       timeSec += BUFFER_SEC;
       // Only the sweep follows the phone.
@@ -63,17 +63,17 @@ export function simulateSweep({ holds, field, random, sensorErrors }) {
     }
   }
 
-  function advanceBy(durationSec) {
+  function advanceTime(durationSec) {
     const endSec = timeSec + durationSec;
-    advanceWhile(() => timeSec < endSec);
+    advanceTimeWhile(() => timeSec < endSec);
   }
 
-  function moveTo({ point, direction }, errorM, durationRangeSec) {
+  function moveHand({ point, direction }, errorM, durationRangeSec) {
     const position = getHoldPosition(addVectors(point, direction, errorM * random.getGaussian()));
     const angles = ZERO_VECTOR.map(() => ANGLE_ERROR_RAD * random.getGaussian());
     const durationSec = random.getUniform(...durationRangeSec);
     hand.startMove({ timeSec, durationSec, position, angles });
-    advanceBy(durationSec);
+    advanceTime(durationSec);
   }
 
   function startSweep(position) {
@@ -84,42 +84,42 @@ export function simulateSweep({ holds, field, random, sensorErrors }) {
       getSpots: () => draft.spots,
       onSpot: (spot) => dispatch(addSpot(spot)),
     });
-    advanceWhile(() => analyzer.getLiveState().status === 'settling');
+    advanceTimeWhile(() => analyzer.getLiveState().status === 'settling');
   }
 
   function measureSpot(hold) {
     const idleEndSec = timeSec + MAX_IDLE_SEC;
     const point = getPosition(timeSec);
-    advanceWhile(() => {
+    advanceTimeWhile(() => {
       const isHolding = analyzer.getLiveState().status === 'holding';
       return draft.spots.length === spotHolds.length && (isHolding || timeSec < idleEndSec);
     });
     if (draft.spots.length > spotHolds.length) spotHolds.push({ ...hold, point });
-    advanceBy(random.getUniform(...REACTION_RANGE_SEC));
+    advanceTime(random.getUniform(...REACTION_RANGE_SEC));
   }
 
   function recoverTracking() {
     lossCount++;
-    moveTo(spotHolds.at(-1), RETURN_ERROR_M, WALK_BACK_RANGE_SEC);
+    moveHand(spotHolds.at(-1), RETURN_ERROR_M, WALK_BACK_RANGE_SEC);
     startSweep(draft.spots.at(-1).position);
   }
 
   startSweep(ZERO_VECTOR);
   holds.forEach((hold, holdIndex) => {
-    if (holdIndex > 0) moveTo(hold, AIM_ERROR_M, MOVE_RANGE_SEC);
+    if (holdIndex > 0) moveHand(hold, AIM_ERROR_M, MOVE_RANGE_SEC);
     measureSpot(hold);
     if (analyzer.getLiveState().isComplete) recoverTracking();
   });
-  moveTo(spotHolds[0], RETURN_ERROR_M, MOVE_RANGE_SEC);
-  advanceBy(TAP_DELAY_SEC);
+  moveHand(spotHolds[0], RETURN_ERROR_M, MOVE_RANGE_SEC);
+  advanceTime(TAP_DELAY_SEC);
   const { position } = tracker.getState();
   dispatch(closeLoop(position));
 
   for (let step = getMapStep(draft); 'spotIndex' in step; step = getMapStep(draft)) {
     analyzer = null;
-    moveTo(spotHolds[step.spotIndex], RETURN_ERROR_M, WALK_BACK_RANGE_SEC);
+    moveHand(spotHolds[step.spotIndex], RETURN_ERROR_M, WALK_BACK_RANGE_SEC);
     analyzer = createSpotAnalyzer({ ...FORMAT, spots: draft.spots, step });
-    advanceWhile(() => !analyzer.getLiveState().isComplete);
+    advanceTimeWhile(() => !analyzer.getLiveState().isComplete);
     dispatch(recordHold(analyzer.getResult().bands));
   }
 

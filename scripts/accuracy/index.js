@@ -10,8 +10,8 @@ import { statSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { InputError, reportInputError } from '../support/errors';
+import { formatMetricTable, isTargetMet, reportMissedTargets } from '../support/metrics';
 import { loadExports } from '../support/modules';
-import { formatMetricTable, isTargetMet } from './report';
 
 const sections = loadExports(path.join(__dirname, 'sections'), 'section');
 const sectionNames = sections.map(({ name }) => name);
@@ -73,10 +73,7 @@ async function runCommand() {
   }
 
   if (json) console.log(JSON.stringify(valuesBySection));
-  if (missedTargets.length > 0) {
-    console.error(`Missed targets: ${missedTargets.join(', ')}`);
-    process.exitCode = 1;
-  }
+  reportMissedTargets(missedTargets);
 }
 
 runCommand().catch(reportInputError);

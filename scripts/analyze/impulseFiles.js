@@ -5,14 +5,14 @@ import { runAnalyzer } from '../support/runAnalyzer';
 // A file that was trimmed to its sound has no lead-in. It is measured again from its start if it
 // fails with one, and `isLeadInIncluded` says so.
 function measureImpulses(createAnalyzer, recording, { fullScaleDb, canReplace }) {
-  const measureAfter = (leadInSec) => {
+  const measureAfterLeadIn = (leadInSec) => {
     const options = { fullScaleDb, leadInSec, allowsDigitalSilence: true };
     const { decayCurve, ...result } = runAnalyzer(createAnalyzer, recording, options);
     return result;
   };
-  const result = measureAfter(undefined);
+  const result = measureAfterLeadIn(undefined);
   if (!result.errorCode) return result;
-  const wholeFileResult = measureAfter(0);
+  const wholeFileResult = measureAfterLeadIn(0);
   return canReplace(result, wholeFileResult)
     ? { ...wholeFileResult, isLeadInIncluded: true }
     : result;

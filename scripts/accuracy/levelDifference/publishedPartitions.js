@@ -10,6 +10,7 @@ import { compareSides } from '../../../src/utils/acoustics/levelDifference';
 import { createSpectrumAnalyzer } from '../../../src/utils/dsp/spectrum';
 import { getMean } from '../../../src/utils/statistics';
 import { readManifestFiles } from '../../support/manifest';
+import { getRate } from '../../support/metrics';
 import { readWavFile } from '../../support/wav';
 import { createSignal, simulateSide } from './simulateSide';
 
@@ -81,32 +82,32 @@ export function measurePublishedPartitions(dataDirectory, random) {
       runCase(partition, roomResponses, random),
     ),
   );
-  const getRate = (predicate) => cases.filter(predicate).length / cases.length;
+
   return [
     { key: 'caseCount', label: 'Published partitions between real rooms', value: cases.length },
     {
       key: 'withinOneStepRate',
       label: 'Grade within one step',
-      value: getRate(({ errorDb }) => Math.abs(errorDb) <= GRADE_STEP_DB),
+      value: getRate(cases, ({ errorDb }) => Math.abs(errorDb) <= GRADE_STEP_DB),
       unit: '%',
       minimum: 0.9,
     },
     {
       key: 'exactGradeRate',
       label: 'Grade exact',
-      value: getRate(({ errorDb }) => errorDb === 0),
+      value: getRate(cases, ({ errorDb }) => errorDb === 0),
       unit: '%',
     },
     {
       key: 'overratedRate',
       label: 'Grade more than one step too high',
-      value: getRate(({ errorDb }) => errorDb > GRADE_STEP_DB),
+      value: getRate(cases, ({ errorDb }) => errorDb > GRADE_STEP_DB),
       unit: '%',
     },
     {
       key: 'lowerBoundRate',
       label: 'Grade given as a lower bound',
-      value: getRate(({ isLowerBound }) => isLowerBound),
+      value: getRate(cases, ({ isLowerBound }) => isLowerBound),
       unit: '%',
     },
   ];

@@ -14,26 +14,27 @@ const CLEAR_TRIAL_COUNT = 60;
 const CLEAR_CLASSES = { 30: 'heavy', 90: 'standard', 200: 'light' };
 const MIN_DOOR_KNOCK_COUNT = 3;
 
-// Each case draws one capture that must not be heavy. `render` takes ranges of decay and margin.
+// Each case draws one capture that must not be heavy. `renderCapture` takes ranges of decay and margin.
 const UNSAFE_CASES = [
   {
     key: 'weak',
     label: 'under 20 dB above ambient',
     maximum: 0,
-    createSamples: (render) => render([15, 200], [3, 19]).samples,
+    createSamples: (renderCapture) => renderCapture([15, 200], [3, 19]).samples,
   },
   {
     key: 'slow',
     label: 'decay of 90 ms or more, any strength',
     maximum: 0,
-    createSamples: (render, { getUniform }) => render([90, getUniform(90, 250)], [10, 55]).samples,
+    createSamples: (renderCapture, { getUniform }) =>
+      renderCapture([90, getUniform(90, 250)], [10, 55]).samples,
   },
   {
     key: 'clipped',
     label: 'clipped by 6 to 30 dB, at or under full scale',
     maximum: 0,
-    createSamples: (render, { getUniform, pickItem }) =>
-      applyOverload(render([15, 200], [35, 50]), {
+    createSamples: (renderCapture, { getUniform, pickItem }) =>
+      applyOverload(renderCapture([15, 200], [35, 50]), {
         overloadDb: getUniform(6, 30),
         limit: pickItem([1, getUniform(0.1, 0.9)]),
       }),
@@ -42,15 +43,18 @@ const UNSAFE_CASES = [
     key: 'zeroed',
     label: 'tail zeroed after 10 to 60 ms',
     maximum: 0,
-    createSamples: (render, { getUniform }) =>
-      cutTails(render([90, 250], [20, 50]), { holdMs: getUniform(10, 60), gainDb: -Infinity }),
+    createSamples: (renderCapture, { getUniform }) =>
+      cutTails(renderCapture([90, 250], [20, 50]), {
+        holdMs: getUniform(10, 60),
+        gainDb: -Infinity,
+      }),
   },
   {
     key: 'attenuated',
     label: 'tail turned down by 12 to 50 dB',
     maximum: 0,
-    createSamples: (render, { getUniform }) =>
-      cutTails(render([90, 250], [20, 50]), {
+    createSamples: (renderCapture, { getUniform }) =>
+      cutTails(renderCapture([90, 250], [20, 50]), {
         holdMs: getUniform(10, 60),
         gainDb: getUniform(-50, -12),
       }),
@@ -59,8 +63,8 @@ const UNSAFE_CASES = [
   {
     key: 'softGate',
     label: 'gate that fades and never gives zeros',
-    createSamples: (render, { getUniform }) =>
-      applyGate(render([90, 250], [20, 50]), {
+    createSamples: (renderCapture, { getUniform }) =>
+      applyGate(renderCapture([90, 250], [20, 50]), {
         thresholdDb: getUniform(-18, -6),
         floorDb: getUniform(-45, -15),
         releaseMs: getUniform(2, 50),
@@ -69,8 +73,8 @@ const UNSAFE_CASES = [
   {
     key: 'gainControl',
     label: 'automatic gain control',
-    createSamples: (render, { getUniform }) =>
-      applyGainControl(render([90, 250], [20, 50]), {
+    createSamples: (renderCapture, { getUniform }) =>
+      applyGainControl(renderCapture([90, 250], [20, 50]), {
         thresholdDb: getUniform(-25, -8),
         attackMs: getUniform(3, 30),
         releaseDbPerSec: getUniform(10, 40),
@@ -88,7 +92,7 @@ function countTrials(trialCount, isCounted) {
 }
 
 function measureUnsafeCase({ key, label, maximum, createSamples }, random) {
-  const render = (decayRangeMs, marginRangeDb) => {
+  const renderCapture = (decayRangeMs, marginRangeDb) => {
     const wallModel = random.pickItem(Object.values(WALL_MODELS));
     const decayMs = random.getUniform(...decayRangeMs);
     return renderKnocks(
@@ -96,7 +100,7 @@ function measureUnsafeCase({ key, label, maximum, createSamples }, random) {
       random,
     );
   };
-  const isHeavy = () => classifySamples(createSamples(render, random)) === 'heavy';
+  const isHeavy = () => classifySamples(createSamples(renderCapture, random)) === 'heavy';
   return {
     key: `${key}HeavyCount`,
     label: `Heavy, of ${TRIAL_COUNT} captures: ${label}`,

@@ -3,6 +3,7 @@ import { getFrameEdges, getFrameHolds } from '../../../dev/soundMap/framePath';
 import { simulateSweep } from '../../../dev/soundMap/simulatedSweep';
 import { getPlanarDistanceM, interpolateVectors } from '../../../src/utils/geometry/vectors';
 import { clampValue, getMean, getMedian, getPercentile } from '../../../src/utils/statistics';
+import { getRate } from '../../support/metrics';
 
 // Each count is run with a slit and again without one.
 const SCENARIO_COUNT = 200;
@@ -72,7 +73,7 @@ function measureMetrics({ seed }) {
     Array.from({ length: SCENARIO_COUNT }, () => runScenario(random, hasSlit)),
   );
   const results = [...leakResults, ...leakFreeResults];
-  const getRate = (items, predicate) => items.filter(predicate).length / items.length;
+
   const trackingErrorsM = results.flatMap(({ spots }) =>
     spots.map((spot) => getPlanarDistanceM(spot.trackedPosition, spot.truePosition)),
   );
@@ -133,6 +134,5 @@ function measureMetrics({ seed }) {
 export const section = {
   name: 'map',
   title: 'Simulated tracked sweeps of a window',
-  requiresData: false,
   measureMetrics,
 };

@@ -15,6 +15,7 @@ import {
 import { LEAD_IN_SEC } from '../../../src/utils/dsp/constants';
 import { createPositionAnalyzer } from '../../../src/utils/dsp/positionAnalyzer';
 import { getMean } from '../../../src/utils/statistics';
+import { getRate } from '../../support/metrics';
 import { runAnalyzer } from '../../support/runAnalyzer';
 
 const SAMPLE_RATE_HZ = 32000;
@@ -142,7 +143,7 @@ function measureSteadyMetrics(getSeed) {
     {
       key: 'steadyDetectionRate',
       label: 'Steady source: 6 dB drop reported',
-      value: getMean(comparisons.map((item) => Number(getVerdict(item) === 'improved'))),
+      value: getRate(comparisons, (item) => getVerdict(item) === 'improved'),
       unit: '%',
       minimum: 0.95,
     },

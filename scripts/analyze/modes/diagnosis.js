@@ -2,13 +2,13 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { evaluateDiagnosis, getScoreRange } from '../../../src/utils/acoustics/diagnosis';
 import { simulateCountermeasures } from '../../../src/utils/acoustics/simulation';
+import { POSITIONS } from '../../../src/utils/acoustics/weakPoint';
 import { createPositionAnalyzer } from '../../../src/utils/dsp/positionAnalyzer';
 import { InputError } from '../../support/errors';
 import { runAnalyzer } from '../../support/runAnalyzer';
 import { readWavFile } from '../../support/wav';
 import { measureClapRecording, measureKnockRecording } from '../impulseFiles';
 
-const POSITIONS = ['centre', 'window', 'neighbour', 'door'];
 const STEPS = [...POSITIONS, 'knock', 'clap'];
 
 /** Returns `[step, filePath]` for each step that has a file. Recorders often write "CLAP.WAV". */

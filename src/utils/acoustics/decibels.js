@@ -2,6 +2,9 @@
 export const MIN_LEVEL_DB = -100;
 const MIN_POWER = 10 ** (MIN_LEVEL_DB / 10);
 
+// Converts a small relative change of power to decibels.
+export const DB_PER_RELATIVE_POWER = 10 / Math.LN10;
+
 export function convertDbToPower(levelDb) {
   return 10 ** (levelDb / 10);
 }

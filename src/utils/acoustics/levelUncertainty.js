@@ -1,8 +1,5 @@
 import { getMean, sumValues } from '../statistics';
-import { convertDbToPower, roundDb } from './decibels';
-
-// Converts a small relative change of power to decibels.
-const DB_PER_RELATIVE_POWER = 10 / Math.LN10;
+import { DB_PER_RELATIVE_POWER, convertDbToPower, roundDb } from './decibels';
 
 // The 1 s levels of steady noise spread by 0.65 dB at most (one octave at 63 Hz).
 const STEADY_MAX_SPREAD_DB = 1;

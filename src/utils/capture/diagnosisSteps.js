@@ -1,20 +1,24 @@
-import { createClapAnalyzer } from '../dsp/clapAnalyzer';
+import { CLAP_DURATION_SEC, createClapAnalyzer } from '../dsp/clapAnalyzer';
 import { getDisturbanceThresholdDb } from '../dsp/disturbance';
-import { createKnockAnalyzer } from '../dsp/knockAnalyzer';
-import { createPositionAnalyzer } from '../dsp/positionAnalyzer';
+import { KNOCK_DURATION_SEC, createKnockAnalyzer } from '../dsp/knockAnalyzer';
+import { POSITION_DURATION_SEC, createPositionAnalyzer } from '../dsp/positionAnalyzer';
 
 const POSITION_STEP = {
   createAnalyzer: createPositionAnalyzer,
   isImpulse: false,
-  maxDurationSec: 10,
+  maxDurationSec: POSITION_DURATION_SEC,
 };
 
 export const STEPS = {
   centre: POSITION_STEP,
   window: POSITION_STEP,
   neighbour: POSITION_STEP,
-  knock: { createAnalyzer: createKnockAnalyzer, isImpulse: true, maxDurationSec: 8 },
-  clap: { createAnalyzer: createClapAnalyzer, isImpulse: true, maxDurationSec: 5 },
+  knock: {
+    createAnalyzer: createKnockAnalyzer,
+    isImpulse: true,
+    maxDurationSec: KNOCK_DURATION_SEC,
+  },
+  clap: { createAnalyzer: createClapAnalyzer, isImpulse: true, maxDurationSec: CLAP_DURATION_SEC },
   door: POSITION_STEP,
 };
 

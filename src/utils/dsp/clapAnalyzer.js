@@ -5,7 +5,7 @@ import { countBlocks } from './impulse/envelope';
 import { createImpulseAnalyzer } from './impulse/impulseAnalyzer';
 import { findImpulses } from './impulse/onsets';
 
-const DURATION_SEC = 5;
+export const CLAP_DURATION_SEC = 5;
 // An impulse this far under the loudest one is no clap.
 const CLAP_LEVEL_RANGE_DB = 10;
 // The capture continues this long after the decay, to measure the background there too.
@@ -60,7 +60,7 @@ export function createClapAnalyzer({ sampleRateHz, fullScaleDb, leadInSec }) {
     sampleRateHz,
     fullScaleDb,
     leadInSec,
-    durationSec: DURATION_SEC,
+    durationSec: CLAP_DURATION_SEC,
     bands: OCTAVE_BANDS,
     evaluateCapture,
   });

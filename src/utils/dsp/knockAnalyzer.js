@@ -6,7 +6,7 @@ import { createImpulseAnalyzer } from './impulse/impulseAnalyzer';
 import { createAttackMeter } from './impulse/knockAttack';
 import { findKnocks } from './impulse/knockSeries';
 
-const DURATION_SEC = 8;
+export const KNOCK_DURATION_SEC = 8;
 // `band` is the 125 to 500 Hz octaves, and `low` the 63 to 250 Hz octaves.
 const BANDS = { band: { lowHz: 88, highHz: 710 }, low: { lowHz: 45, highHz: 354 } };
 export const REQUESTED_KNOCK_COUNT = 3;
@@ -105,7 +105,7 @@ export function createKnockAnalyzer({ sampleRateHz, fullScaleDb, leadInSec }) {
     sampleRateHz,
     fullScaleDb,
     leadInSec,
-    durationSec: DURATION_SEC,
+    durationSec: KNOCK_DURATION_SEC,
     bands: BANDS,
     evaluateCapture: (capture) => evaluateKnocks(capture, findKnocks(capture, measureAttack)),
   });

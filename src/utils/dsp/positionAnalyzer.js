@@ -3,8 +3,14 @@ import { createCaptureWindow } from './captureWindow';
 import { getDisturbanceThresholdDb, getUndisturbedReading, INTERVAL_SEC } from './disturbance';
 import { createLevelStream } from './levelStream';
 
+export const POSITION_DURATION_SEC = 10;
+
 /** Measures the level and octave bands at one position for `durationSec`, after the lead-in. */
-export function createPositionAnalyzer({ sampleRateHz, fullScaleDb, durationSec = 10 }) {
+export function createPositionAnalyzer({
+  sampleRateHz,
+  fullScaleDb,
+  durationSec = POSITION_DURATION_SEC,
+}) {
   const captureWindow = createCaptureWindow({ sampleRateHz, durationSec });
   const blockEnergies = [];
   const spans = [];

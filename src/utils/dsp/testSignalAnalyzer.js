@@ -3,7 +3,7 @@ import { createCaptureWindow } from './captureWindow';
 import { CLIPPING_AMPLITUDE } from './constants';
 import { createFramer } from './framer';
 import { createSpectrumAnalyzer } from './spectrum';
-import { checkSourceBands, screenFrames, summarizeFrame } from './testSignalFaults';
+import { checkSourceBands, selectUsableFrames, summarizeFrame } from './testSignalFaults';
 import { getBandPowers, measureToneBand } from './toneBand';
 import { mapToneBins } from './toneBins';
 import { getAWeightingDb } from './weighting';
@@ -75,7 +75,7 @@ export function createTestSignalAnalyzer({
   }
 
   function selectFrames() {
-    return screenFrames(frames, hopLength / sampleRateHz);
+    return selectUsableFrames(frames, hopLength / sampleRateHz);
   }
 
   function addSamples(samples) {

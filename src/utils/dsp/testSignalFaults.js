@@ -30,7 +30,7 @@ export function summarizeFrame(bandPowers) {
 }
 
 /** Returns the `usableFrames`, neither clipped nor a dropout, or `errorCode` if too many are. */
-export function screenFrames(frames, hopSec) {
+export function selectUsableFrames(frames, hopSec) {
   const unclippedFrames = frames.filter((frame) => !frame.isClipped);
   const clippedCount = frames.length - unclippedFrames.length;
   if (clippedCount * hopSec > MAX_CLIPPED_SEC) return { errorCode: 'clipped' };

@@ -23,7 +23,7 @@ export function estimateBackgroundPower(envelope, { blockCount, isZeroBlock }) {
   return getMedian(powers.filter((power) => power <= maxPower));
 }
 
-const BUSY_PERCENT = 75;
+const OTHER_SOUND_PERCENT = 75;
 
 /**
  * Returns `backgroundPower`, unless other sound, such as talking, fills over a quarter of the time
@@ -38,9 +38,10 @@ export function estimateAmbientPower(envelope, { blockCount, impulseRanges, back
     );
   const range = { startIndex: 0, endIndex: blockCount };
   const powers = getIntervalPowers(envelope, range, INTERVAL_BLOCKS).filter(isOutsideImpulses);
-  const isBusy =
-    powers.length > 0 && getPercentile(powers, BUSY_PERCENT) > MARGIN_RATIO * backgroundPower;
-  return isBusy ? getMean(powers) : backgroundPower;
+  const hasOtherSound =
+    powers.length > 0 &&
+    getPercentile(powers, OTHER_SOUND_PERCENT) > MARGIN_RATIO * backgroundPower;
+  return hasOtherSound ? getMean(powers) : backgroundPower;
 }
 
 /** Returns the A-weighted level that an impulse must stand out from. */

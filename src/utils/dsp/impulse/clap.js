@@ -1,7 +1,7 @@
 import { convertDbToPower, convertPowerToDb } from '../../acoustics/decibels';
 import { getMean } from '../../statistics';
 import { estimateAmbientDb, estimateAmbientPower } from './background';
-import { findReboundIndex, hasCliff } from './clapShape';
+import { findReboundIndex, hasAbruptDrop } from './clapShape';
 import { getClippedShares, restoreClippedPower } from './clipping';
 import { countBlocks, getMeanPower } from './envelope';
 import { hasBackgroundDip, hasDigitalSilence, isBackgroundMuted } from './noiseGate';
@@ -40,7 +40,7 @@ function isGated(capture, { startIndex, endIndex, peak }, { decayEndIndex, backg
   return (
     isBackgroundMuted(backgroundPower) ||
     hasDigitalSilence(capture, { startIndex, endIndex: decayEndIndex }) ||
-    hasCliff(capture.envelopes.aWeighted, decayRange, backgroundPower) ||
+    hasAbruptDrop(capture.envelopes.aWeighted, decayRange, backgroundPower) ||
     hasBackgroundDip(capture, dipRange, startIndex)
   );
 }

@@ -29,28 +29,28 @@ export function findReboundIndex(envelope, { startIndex, endIndex }, backgroundP
   return endIndex;
 }
 
-// A cliff is a fall within 30 ms that exceeds twice the mean rate so far by this margin.
-const CLIFF_WINDOW_COUNT = 3;
-const CLIFF_MARGIN_DB = 8;
+// An abrupt drop is a fall within 30 ms that exceeds twice the mean rate so far by this margin.
+const DROP_WINDOW_COUNT = 3;
+const DROP_MARGIN_DB = 8;
 const DIRECT_WINDOW_COUNT = 2;
 // A cut further down the reverberant decay than this hardly changes T20.
-const CLIFF_RANGE_DB = 25;
-const MIN_CLIFF_ABOVE_BACKGROUND_DB = 6;
+const DROP_RANGE_DB = 25;
+const MIN_DROP_ABOVE_BACKGROUND_DB = 6;
 
-/** Returns whether the decay in `range`, which starts at its peak, ends in a cliff as at a gate. */
-export function hasCliff(envelope, range, backgroundPower) {
+/** Returns whether the decay in `range`, which starts at its peak, drops abruptly, as at a gate. */
+export function hasAbruptDrop(envelope, range, backgroundPower) {
   const levelsDb = getIntervalPowers(envelope, range, WINDOW_BLOCKS).map(convertPowerToDb);
   const minLevelDb = Math.max(
-    levelsDb[DIRECT_WINDOW_COUNT] - CLIFF_RANGE_DB,
-    convertPowerToDb(backgroundPower) + MIN_CLIFF_ABOVE_BACKGROUND_DB,
+    levelsDb[DIRECT_WINDOW_COUNT] - DROP_RANGE_DB,
+    convertPowerToDb(backgroundPower) + MIN_DROP_ABOVE_BACKGROUND_DB,
   );
   return levelsDb.some((levelDb, index) => {
-    if (index < CLIFF_WINDOW_COUNT || levelDb < minLevelDb) return false;
+    if (index < DROP_WINDOW_COUNT || levelDb < minLevelDb) return false;
     // The mean rate leaves the direct sound out as soon as enough windows follow it.
-    const firstIndex = index > DIRECT_WINDOW_COUNT + CLIFF_WINDOW_COUNT ? DIRECT_WINDOW_COUNT : 0;
+    const firstIndex = index > DIRECT_WINDOW_COUNT + DROP_WINDOW_COUNT ? DIRECT_WINDOW_COUNT : 0;
     const meanFallDb = Math.max(levelsDb[firstIndex] - levelDb, 0) / (index - firstIndex);
-    const expectedFallDb = CLIFF_WINDOW_COUNT * meanFallDb;
-    const fallDb = levelDb - levelsDb[index + CLIFF_WINDOW_COUNT];
-    return fallDb > 2 * expectedFallDb + CLIFF_MARGIN_DB;
+    const expectedFallDb = DROP_WINDOW_COUNT * meanFallDb;
+    const fallDb = levelDb - levelsDb[index + DROP_WINDOW_COUNT];
+    return fallDb > 2 * expectedFallDb + DROP_MARGIN_DB;
   });
 }

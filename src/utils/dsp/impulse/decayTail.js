@@ -1,4 +1,8 @@
-import { convertDbToPower, convertPowerToDb } from '../../acoustics/decibels';
+import {
+  DB_PER_RELATIVE_POWER,
+  convertDbToPower,
+  convertPowerToDb,
+} from '../../acoustics/decibels';
 import { clampValue } from '../../statistics';
 import { getIntervalPowers, WINDOW_BLOCKS } from './envelope';
 import { fitLine } from './lineFit';
@@ -18,7 +22,6 @@ const MIN_INTERVAL_COUNT = 4;
 const ITERATION_COUNT = 6;
 // A larger excess over the line is another sound, and counts as no more than this.
 const MAX_RELATIVE_RESIDUAL = 3;
-const DB_PER_NEPER = 10 / Math.LN10;
 
 /** Returns the straight line from the first of `powers` to where three in a row reach the floor. */
 function estimateLine(powers, { backgroundPower, floorDb }) {
@@ -53,7 +56,7 @@ function refineLine(line, powers, { backgroundPower, floorDb }) {
     const decayPower = convertDbToPower(levelDb);
     const expectedPower = decayPower + backgroundPower;
     const residual = Math.min(powers[index] / expectedPower - 1, MAX_RELATIVE_RESIDUAL);
-    levelsDb.push(levelDb + (DB_PER_NEPER * residual * expectedPower) / decayPower);
+    levelsDb.push(levelDb + (DB_PER_RELATIVE_POWER * residual * expectedPower) / decayPower);
     weights.push((decayPower / expectedPower) ** 2);
   }
   const { slope, intercept } = fitLine(levelsDb, weights);

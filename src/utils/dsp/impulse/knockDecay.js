@@ -18,10 +18,10 @@ const MIN_INTERRUPTED_DECAY_DB = 10;
 const ACCELERATION_LIMIT = { baseDb: 22, dbPerMs: 0.2, longDb: 12 };
 // The part of the tail that shows whether a decay continues, in multiples of the decay time.
 const TAIL_RANGE = { start: 1.25, end: 2.25 };
-const BULGE_WEIGHT = 2;
+const CURVATURE_WEIGHT = 2;
 const TAIL_WEIGHT = 0.5;
 const EXPLAINED_RATE_RATIO = 1.5;
-const FIRST_CLIFF_INDEX = countBlocks(6);
+const FIRST_DROP_INDEX = countBlocks(6);
 
 /**
  * Follows the noise-subtracted envelope from the impulse's peak until it stays 20 dB down.
@@ -62,24 +62,24 @@ export function getDecayMs({ levelsDb, crossingIndex, isHeld }, blockSec) {
 }
 
 /** Returns how far the decay's mean lies above a straight 20 dB fall of the same length. */
-function getBulgeDb({ levelsDb, crossingIndex }) {
+function getCurvatureDb({ levelsDb, crossingIndex }) {
   return getMean(levelsDb.slice(0, crossingIndex)) + DECAY_DB / 2;
 }
 
 /** Returns the largest lasting fall in 10 ms, less what the rate before it explains. */
-function getCliffDb({ levelsDb, crossingIndex }) {
+function getAbruptDropDb({ levelsDb, crossingIndex }) {
   const laterMaximaDb = [...levelsDb];
   for (let index = levelsDb.length - 2; index >= 0; index--) {
     laterMaximaDb[index] = Math.max(levelsDb[index], laterMaximaDb[index + 1]);
   }
   const endIndex = Math.min(crossingIndex, levelsDb.length - WINDOW_BLOCKS);
-  let cliffDb = 0;
-  for (let index = FIRST_CLIFF_INDEX; index < endIndex; index++) {
+  let dropDb = 0;
+  for (let index = FIRST_DROP_INDEX; index < endIndex; index++) {
     const fallDb = laterMaximaDb[index] - laterMaximaDb[index + WINDOW_BLOCKS];
     const meanFallDb = (-laterMaximaDb[index] * WINDOW_BLOCKS) / index;
-    cliffDb = Math.max(cliffDb, fallDb - EXPLAINED_RATE_RATIO * meanFallDb);
+    dropDb = Math.max(dropDb, fallDb - EXPLAINED_RATE_RATIO * meanFallDb);
   }
-  return cliffDb;
+  return dropDb;
 }
 
 /** Returns how far the tail lies under the continued decay. A beat comes back, and a cut does not. */
@@ -100,7 +100,7 @@ function getTailDeficitDb({ levelsDb, crossingIndex, backgroundRatio }) {
  */
 export function isTailCut(trace, decayMs) {
   if (trace.crossingIndex === trace.levelsDb.length) return false;
-  const accelerationDb = BULGE_WEIGHT * getBulgeDb(trace) + getCliffDb(trace);
+  const accelerationDb = CURVATURE_WEIGHT * getCurvatureDb(trace) + getAbruptDropDb(trace);
   const { baseDb, dbPerMs, longDb } = ACCELERATION_LIMIT;
   // The trace of a longer decay ends before its tail does.
   if (decayMs >= HEAVY_MAX_DECAY_MS) return accelerationDb > longDb;

@@ -30,3 +30,15 @@ export function formatMetricTable(metrics) {
   const formatRow = (row) => row.map((cell, index) => cell.padEnd(getWidth(index))).join('  ');
   return rows.map((row) => `  ${formatRow(row)}`.trimEnd()).join('\n');
 }
+
+/** Prints `missedTargets` and sets exit code 1, unless there are none. */
+export function reportMissedTargets(missedTargets) {
+  if (missedTargets.length === 0) return;
+  console.error(`Missed targets: ${missedTargets.join(', ')}`);
+  process.exitCode = 1;
+}
+
+/** Returns the share of `items` that match `predicate`, from 0 to 1. */
+export function getRate(items, predicate) {
+  return items.filter(predicate).length / items.length;
+}

@@ -1,4 +1,4 @@
-import { formatMetricTable, isTargetMet } from './report';
+import { formatMetricTable, isTargetMet } from './metrics';
 
 test.each([
   [{ value: 0.04, maximum: 0.04 }, true],
