@@ -95,7 +95,7 @@ function measureDecay(capture, impulse, backgroundPowers) {
   const wideBand = measureOctaveDecay(wideBandEnvelope, { backgroundPower, wideBandTail });
   const octaveMeanSec = getMean(timesSec);
   const wideBandSec = wideBand ? wideBand.t20Blocks * capture.blockSec : octaveMeanSec;
-  // A background that swells after the clap lengthens the octaves, which clear it by less.
+  // A background that rises after the clap lengthens the octaves, which clear it by less.
   if (octaveMeanSec > MAX_OCTAVE_RATIO * wideBandSec) return { errorCode: 'unclearDecay' };
   const rt60Sec = shrinkToWideBand(octaveMeanSec, wideBandSec);
   return { rt60Sec, decayEndIndex, isApproximate: isOctaveMissing };

@@ -5,8 +5,8 @@ const DECAY_MS = 30;
 const CROSSING_INDEX = DECAY_MS / BLOCK_MS;
 const TRACE_LENGTH = 3 * CROSSING_INDEX;
 
-/** Returns a trace that bulges on its way to -20 dB, as both a beat and a gate can make it. */
-function createBulgingTrace(getTailLevelDb) {
+/** Returns a trace that is curved on its way to -20 dB, as both a beat and a gate can make it. */
+function createCurvedTrace(getTailLevelDb) {
   const levelsDb = Array.from({ length: TRACE_LENGTH }, (_, index) => {
     const progress = index / CROSSING_INDEX;
     return progress < 1 ? -20 * progress ** 2 : getTailLevelDb(progress);
@@ -14,12 +14,12 @@ function createBulgingTrace(getTailLevelDb) {
   return { levelsDb, crossingIndex: CROSSING_INDEX, backgroundRatio: 1e-5 };
 }
 
-test('a bulging decay whose tail continues at its mean rate is not cut', () => {
-  const trace = createBulgingTrace((progress) => -20 * progress);
+test('a curved decay whose tail continues at its mean rate is not cut', () => {
+  const trace = createCurvedTrace((progress) => -20 * progress);
   expect(isTailCut(trace, DECAY_MS)).toBe(false);
 });
 
-test('a bulging decay that keeps accelerating is cut', () => {
-  const trace = createBulgingTrace((progress) => -20 * progress ** 3);
+test('a curved decay that keeps accelerating is cut', () => {
+  const trace = createCurvedTrace((progress) => -20 * progress ** 3);
   expect(isTailCut(trace, DECAY_MS)).toBe(true);
 });

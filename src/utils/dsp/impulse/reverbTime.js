@@ -14,7 +14,7 @@ const MAX_CURVE_BLOCKS = 2500;
 const MIN_FLOOR_RATIO = convertDbToPower(-10);
 
 /**
- * Returns `{ powers, restEnergy }`: the decay's power in each block, and the energy after the last.
+ * Returns `{ powers, remainingEnergy }`: the decay's power in each block, and the energy after the last.
  * A power is a Wiener estimate. It is the measurement less the background where the decay is well
  * above the floor, and passes into the tail's line as the decay sinks under it.
  */
@@ -33,7 +33,7 @@ function estimateDecayPowers(envelope, { tail, backgroundPower }) {
         : linePower + weight * (measuredPower - linePower),
     );
   }
-  return { powers, restEnergy: getLinePower(powers.length) / (1 - blockRatio) };
+  return { powers, remainingEnergy: getLinePower(powers.length) / (1 - blockRatio) };
 }
 
 /**
@@ -41,8 +41,8 @@ function estimateDecayPowers(envelope, { tail, backgroundPower }) {
  * relative to the total. It follows the tail's line to the end of the T20 range.
  */
 export function getEnergyDecayCurve(envelope, { tail, backgroundPower }) {
-  const { powers, restEnergy } = estimateDecayPowers(envelope, { tail, backgroundPower });
-  const energies = [...powers, restEnergy];
+  const { powers, remainingEnergy } = estimateDecayPowers(envelope, { tail, backgroundPower });
+  const energies = [...powers, remainingEnergy];
   for (let index = powers.length - 1; index >= 0; index--) energies[index] += energies[index + 1];
   const curveDb = energies.map((energy) => convertPowerToDb(energy / energies[0]));
   while (curveDb[curveDb.length - 1] >= FIT_END_DB && curveDb.length < MAX_CURVE_BLOCKS) {
