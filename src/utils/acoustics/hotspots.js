@@ -36,10 +36,16 @@ export function getSpotBands({ holds }) {
   return holds[levelsDb.indexOf(Math.min(...levelsDb))];
 }
 
-/** Two holds that disagree show that a sound was passing, and a third settles it. */
-export function hasEnoughHolds({ holds }) {
-  if (holds.length !== 2) return holds.length > 2;
-  return Math.abs(sumLevelsDb(holds[0]) - sumLevelsDb(holds[1])) <= MAX_HOLD_DISAGREEMENT_DB;
+function hasDisagreeingHolds({ holds }) {
+  return holds.length > 1 && Math.abs(sumLevelsDb(holds[0]) - sumLevelsDb(holds[1])) > MAX_HOLD_DISAGREEMENT_DB;
+}
+
+/**
+ * A second hold confirms the spot at `spotIndex`. Two holds that disagree at any of the `spots`
+ * show that sounds are passing, which can lift both, so every candidate then needs a third.
+ */
+export function hasEnoughHolds(spots, spotIndex) {
+  return spots[spotIndex].holds.length >= (spots.some(hasDisagreeingHolds) ? 3 : 2);
 }
 
 export function getSpotLevelDb(spot) {
@@ -105,10 +111,10 @@ function rankSpots(map) {
     .sort((a, b) => b.excessDb - a.excessDb);
 }
 
-/** The scatter is taken below the median, where a leak cannot widen it. */
+/** The scatter is taken among the quietest spots, which a leak or a passing car lifts least. */
 function getMinExcessDb(spots) {
   const levelsDb = spots.map(({ holds }) => sumLevelsDb(holds[0]));
-  const scatterDb = getMedian(levelsDb) - getPercentile(levelsDb, 10);
+  const scatterDb = getPercentile(levelsDb, 40) - getPercentile(levelsDb, 5);
   return Math.max(HOTSPOT_MIN_EXCESS_DB, SCATTER_FACTOR * (scatterDb - INHERENT_SCATTER_DB));
 }
 
@@ -154,7 +160,7 @@ function classifyMapWithoutHotspots(spots, roomLevelDb) {
  * "even", "noClearLeak" or "tooQuiet". `roomLevelDb` is the level at the room's centre, or null.
  */
 export function evaluateMap(map, roomLevelDb) {
-  const hotspots = findLeaks(map).filter(({ spotIndex }) => hasEnoughHolds(map.spots[spotIndex]));
+  const hotspots = findLeaks(map).filter(({ spotIndex }) => hasEnoughHolds(map.spots, spotIndex));
   return {
     finding: hotspots.length > 0 ? 'hotspots' : classifyMapWithoutHotspots(map.spots, roomLevelDb),
     dominantBand: getDominantBand(getTypicalBands(map.spots)),

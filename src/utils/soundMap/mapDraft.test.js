@@ -76,6 +76,11 @@ describe('confirmation', () => {
     expect(getMapStep(recordHolds(loudCornerSweep, [44])).name).toBe('confirm');
   });
 
+  test('a passing sound at one spot makes another candidate need a third hold', () => {
+    const draft = createSweep({ 0: createBands(51), 8: createBands(47) });
+    expect(getMapStep(recordHolds(draft, [40, 47]))).toEqual({ name: 'confirm', spotIndex: 8 });
+  });
+
   test('a sound that has started everywhere makes no hotspot', () => {
     expect(getFinishedMap(recordHolds(loudCornerSweep, [49, 49])).hotspots).toEqual([]);
   });
