@@ -10,6 +10,7 @@ import { sumLevelsDb } from './decibels';
 export const MIN_SPOT_COUNT = 5;
 export const MAX_HOTSPOT_COUNT = 3;
 const HOTSPOT_MIN_EXCESS_DB = 3;
+const STRONG_LEAK_MIN_EXCESS_DB = 6;
 const MAX_HOLD_DISAGREEMENT_DB = 3;
 // A hold may end this far over the background, in the tail of a passing sound.
 const BACKGROUND_TOLERANCE_DB = 1;
@@ -37,15 +38,19 @@ export function getSpotBands({ holds }) {
 }
 
 function hasDisagreeingHolds({ holds }) {
-  return holds.length > 1 && Math.abs(sumLevelsDb(holds[0]) - sumLevelsDb(holds[1])) > MAX_HOLD_DISAGREEMENT_DB;
+  return (
+    holds.length > 1 &&
+    Math.abs(sumLevelsDb(holds[0]) - sumLevelsDb(holds[1])) > MAX_HOLD_DISAGREEMENT_DB
+  );
 }
 
 /**
- * A second hold confirms the spot at `spotIndex`. Two holds that disagree at any of the `spots`
- * show that sounds are passing, which can lift both, so every candidate then needs a third.
+ * A second hold confirms a strong `leak` of findLeaks. Passing sounds can lift two holds, so a
+ * weak one needs a third, as does every one once two holds disagree at any of the `spots`.
  */
-export function hasEnoughHolds(spots, spotIndex) {
-  return spots[spotIndex].holds.length >= (spots.some(hasDisagreeingHolds) ? 3 : 2);
+export function hasEnoughHolds({ spotIndex, excessDb }, spots) {
+  const isDoubtful = excessDb < STRONG_LEAK_MIN_EXCESS_DB || spots.some(hasDisagreeingHolds);
+  return spots[spotIndex].holds.length >= (isDoubtful ? 3 : 2);
 }
 
 export function getSpotLevelDb(spot) {
@@ -160,7 +165,7 @@ function classifyMapWithoutHotspots(spots, roomLevelDb) {
  * "even", "noClearLeak" or "tooQuiet". `roomLevelDb` is the level at the room's centre, or null.
  */
 export function evaluateMap(map, roomLevelDb) {
-  const hotspots = findLeaks(map).filter(({ spotIndex }) => hasEnoughHolds(map.spots, spotIndex));
+  const hotspots = findLeaks(map).filter((leak) => hasEnoughHolds(leak, map.spots));
   return {
     finding: hotspots.length > 0 ? 'hotspots' : classifyMapWithoutHotspots(map.spots, roomLevelDb),
     dominantBand: getDominantBand(getTypicalBands(map.spots)),

@@ -45,7 +45,7 @@ export function getMapStep(draft) {
   if (unmeasuredIndex >= 0) return { name: 'measure', spotIndex: unmeasuredIndex };
 
   const leaks = findLeaks(draft);
-  const candidate = leaks.find(({ spotIndex }) => !hasEnoughHolds(spots, spotIndex));
+  const candidate = leaks.find((leak) => !hasEnoughHolds(leak, spots));
   if (candidate) return { name: 'confirm', spotIndex: candidate.spotIndex };
   if (leaks.length === 0 || comparisonBands) return { name: 'review' };
   return { name: 'compare', spotIndex: findComparisonSpotIndex(spots, leaks.at(-1).position) };

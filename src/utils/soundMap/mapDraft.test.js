@@ -81,6 +81,11 @@ describe('confirmation', () => {
     expect(getMapStep(recordHolds(draft, [40, 47]))).toEqual({ name: 'confirm', spotIndex: 8 });
   });
 
+  test('a candidate under 6 dB needs a third hold', () => {
+    const draft = createSweep({ [TOP_INDEX]: createBands(45) });
+    expect(getMapStep(recordHolds(draft, [45]))).toEqual({ name: 'confirm', spotIndex: TOP_INDEX });
+  });
+
   test('a sound that has started everywhere makes no hotspot', () => {
     expect(getFinishedMap(recordHolds(loudCornerSweep, [49, 49])).hotspots).toEqual([]);
   });
