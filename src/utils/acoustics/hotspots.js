@@ -12,6 +12,8 @@ export const MAX_HOTSPOT_COUNT = 3;
 const HOTSPOT_MIN_EXCESS_DB = 3;
 const STRONG_LEAK_MIN_EXCESS_DB = 6;
 const MAX_HOLD_DISAGREEMENT_DB = 3;
+// The lower quartile is unchanged when traffic has raised half of the spots.
+const BACKGROUND_PERCENT = 25;
 // A hold may end this far over the background, in the tail of a passing sound.
 const BACKGROUND_TOLERANCE_DB = 1;
 // Where the quiet spots scatter, as under a television or in standing waves, chance makes loud
@@ -37,19 +39,20 @@ export function getSpotBands({ holds }) {
   return holds[levelsDb.indexOf(Math.min(...levelsDb))];
 }
 
-function hasDisagreeingHolds({ holds }) {
-  return (
-    holds.length > 1 &&
-    Math.abs(sumLevelsDb(holds[0]) - sumLevelsDb(holds[1])) > MAX_HOLD_DISAGREEMENT_DB
-  );
+/** Two holds that disagree at any spot show that sounds are passing. */
+function hasPassingSounds(spots) {
+  return spots.some(({ holds }) => {
+    if (holds.length < 2) return false;
+    return Math.abs(sumLevelsDb(holds[0]) - sumLevelsDb(holds[1])) > MAX_HOLD_DISAGREEMENT_DB;
+  });
 }
 
 /**
- * A second hold confirms a strong `leak` of findLeaks. Passing sounds can lift two holds, so a
- * weak one needs a third, as does every one once two holds disagree at any of the `spots`.
+ * A second hold confirms a strong leak of findLeaks. A passing sound can lift two holds, so a weak
+ * leak needs a third, as does every leak while sounds are passing.
  */
 export function hasEnoughHolds({ spotIndex, excessDb }, spots) {
-  const isDoubtful = excessDb < STRONG_LEAK_MIN_EXCESS_DB || spots.some(hasDisagreeingHolds);
+  const isDoubtful = excessDb < STRONG_LEAK_MIN_EXCESS_DB || hasPassingSounds(spots);
   return spots[spotIndex].holds.length >= (isDoubtful ? 3 : 2);
 }
 
@@ -59,11 +62,13 @@ export function getSpotLevelDb(spot) {
 
 /**
  * Returns the level above which a hold is louder than the background of the measured `spots`, and
- * is extended. The lower quartile stays put when traffic has raised half of the spots.
+ * is extended.
  */
 export function getLoudLevelDb(spots) {
   const levelsDb = spots.filter(isMeasured).map(getSpotLevelDb);
-  return levelsDb.length > 0 ? getPercentile(levelsDb, 25) + BACKGROUND_TOLERANCE_DB : Infinity;
+  return levelsDb.length > 0
+    ? getPercentile(levelsDb, BACKGROUND_PERCENT) + BACKGROUND_TOLERANCE_DB
+    : Infinity;
 }
 
 function getBassGainDb(surface, zone) {
@@ -88,12 +93,14 @@ function getTypicalBands(spots) {
   );
 }
 
-/** Returns every spot with its `excessDb` over the median of the others, the largest first. */
+/** Returns every spot with its `excessDb` over the others, the largest first. */
 function rankSpots(map) {
   const { surface, spots, comparisonBands } = map;
   const outline = getSurfaceOutline(map);
   const levelsDb = spots.map(getSpotLevelDb);
   const typicalBassDb = getBandGroupLevelDb(getTypicalBands(spots), 'low');
+  // Passing sounds lift many spots, and the median with them.
+  const referencePercent = hasPassingSounds(spots) ? BACKGROUND_PERCENT : 50;
   // A sound that started during the sweep lifts the second holds, and this one with them.
   const comparisonDb = comparisonBands
     ? sumLevelsDb(comparisonBands) - BACKGROUND_TOLERANCE_DB
@@ -102,7 +109,8 @@ function rankSpots(map) {
     .map((spot, spotIndex) => {
       const bands = getSpotBands(spot);
       const zone = getZone(spot.position, outline);
-      const othersDb = getMedian(levelsDb.filter((_, index) => index !== spotIndex));
+      const otherLevelsDb = levelsDb.filter((_, index) => index !== spotIndex);
+      const othersDb = getPercentile(otherLevelsDb, referencePercent);
       const directDb = removeBassGain(bands, typicalBassDb, getBassGainDb(surface, zone));
       return {
         spotIndex,
@@ -118,6 +126,8 @@ function rankSpots(map) {
 
 /** The scatter is taken among the quietest spots, which a leak or a passing car lifts least. */
 function getMinExcessDb(spots) {
+  // Passing sounds explain the scatter, and a third hold guards against them instead.
+  if (hasPassingSounds(spots)) return HOTSPOT_MIN_EXCESS_DB;
   const levelsDb = spots.map(({ holds }) => sumLevelsDb(holds[0]));
   const scatterDb = getPercentile(levelsDb, 40) - getPercentile(levelsDb, 5);
   return Math.max(HOTSPOT_MIN_EXCESS_DB, SCATTER_FACTOR * (scatterDb - INHERENT_SCATTER_DB));

@@ -86,6 +86,12 @@ describe('confirmation', () => {
     expect(getMapStep(recordHolds(draft, [45]))).toEqual({ name: 'confirm', spotIndex: TOP_INDEX });
   });
 
+  test('a leak under a median that traffic lifted is found once a hold shows the traffic', () => {
+    const liftedSpots = Object.fromEntries([1, 2, 3, 4].map((index) => [index, createBands(42)]));
+    const draft = createSweep({ ...liftedSpots, 0: createBands(51), 8: createBands(44) });
+    expect(getMapStep(recordHolds(draft, [42]))).toEqual({ name: 'confirm', spotIndex: 8 });
+  });
+
   test('a sound that has started everywhere makes no hotspot', () => {
     expect(getFinishedMap(recordHolds(loudCornerSweep, [49, 49])).hotspots).toEqual([]);
   });
