@@ -16,7 +16,11 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedOptions = {
-  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    // React's renderer is already compiled, and takes Babel several seconds.
+    '/react-native/Libraries/Renderer/implementations/',
+  ],
   modulePathIgnorePatterns: ['<rootDir>/dist/'],
   // A global lookup crosses the test sandbox, which slows the signal loops several times.
   sandboxInjectedGlobals: ['Math'],

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 
-import { DARK_COLORS, SIZES } from '../src/utils/theme';
+import { DARK_COLORS } from '../src/utils/theme';
 import { SCENARIOS } from './scenarios';
 
 /** A bar above the app that chooses what the fakes do. */
@@ -25,7 +25,7 @@ export function ScenarioPicker({ scenario, onSelect }) {
         <Text style={styles.text}>{`Scenario: ${scenario.label} ${isOpen ? '▴' : '▾'}`}</Text>
       </Pressable>
       {isOpen && (
-        <ScrollView style={styles.list}>
+        <ScrollView style={styles.list} contentContainerStyle={styles.options}>
           {SCENARIOS.map((option) => (
             <Pressable
               key={option.id}
@@ -50,8 +50,15 @@ const styles = StyleSheet.create({
     paddingTop: initialWindowMetrics?.insets.top,
   },
   bar: { minHeight: 32, alignItems: 'center', justifyContent: 'center' },
-  list: { maxHeight: 360 },
-  option: { minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  list: { maxHeight: 520 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, padding: 10 },
+  option: {
+    minHeight: 36,
+    justifyContent: 'center',
+    paddingHorizontal: 12,
+    borderRadius: 18,
+    backgroundColor: DARK_COLORS.surface,
+  },
   text: { color: DARK_COLORS.text, fontSize: 13 },
   selectedText: { color: DARK_COLORS.accent, fontWeight: '700' },
 });

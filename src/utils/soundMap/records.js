@@ -18,6 +18,7 @@ export function getDraftMap(draft, { isFinished, roomLevelDb, calibrationOffsetD
   const { surface, mode } = draft;
   const spots = draft.spots.map((spot) => ({
     position: spot.position,
+    holdCount: spot.holds.length,
     levelDb: isMeasured(spot) ? getSpotLevelDb(spot) : null,
     dominantBand: isMeasured(spot) ? getDominantBand(getSpotBands(spot)) : null,
   }));

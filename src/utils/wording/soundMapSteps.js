@@ -124,7 +124,10 @@ export function getSpotPrompt({ name, spotIndex }, { surface, spots }, zone) {
   return {
     title: {
       measure: `Spot ${spotIndex + 1} of ${spots.length}`,
-      confirm: 'Measure this loud spot again',
+      confirm:
+        spots[spotIndex].holdCount > 1
+          ? 'Once more, to rule out a passing sound'
+          : 'Measure this loud spot again',
       compare: 'Last, a quiet spot to compare',
     }[name],
     detail: `Hold the bottom edge of the phone 5 cm from the ringed spot${zonePhrase}.`,
