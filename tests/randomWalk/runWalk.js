@@ -23,7 +23,9 @@ function getConfirmedIds(app) {
   return DURABLE_COLLECTION_NAMES.flatMap((name) => records[name].map(({ id }) => id));
 }
 
-function assertAppUsable(app) {
+async function assertAppUsable(app) {
+  // A dialog disables its controls while its write is pending.
+  if (findControls().length === 0) await advanceClock(SETTLE_DURATION_MS);
   expect(screen.queryByText('Something went wrong')).toBeNull();
   expect(screen.queryByText(/NaN|Infinity|undefined|\bnull\b/)).toBeNull();
   expect(findControls().length).toBeGreaterThan(0);
@@ -68,7 +70,7 @@ export async function runWalk({ seed, actionCount, scenarioId, records }) {
     if (DELETE_LABEL_PATTERN.test(label)) lastDeleteTimeMs = clock.now();
     if (lockOwnerId) captureOwnerIds.add(lockOwnerId);
 
-    assertAppUsable(app);
+    await assertAppUsable(app);
     if (action.name === 'background' && lockOwnerId) await assertResourcesReleased(app);
     if (screen.queryByLabelText('New diagnosis')) expect(getLockOwnerId(app)).toBeNull();
     if (action.name === 'restart' || storage.getWriteCount() !== checkedWriteCount)
