@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createDemoRecords } from '../../dev/demoRecords';
 import { serializeBackup } from '../../src/utils/export/backupFile';
 import { sumValues } from '../../src/utils/statistics';
+import { commitChange } from '../../src/utils/store/persistence';
 import { advanceClock, runAction } from '../support/renderApp';
 
 // Controls that end a flow are pressed less often, so that the walk also gets deep into flows.
@@ -15,6 +16,14 @@ const WAIT_DURATIONS_MS = [50, 300, 1600, 6000, 11000, 21000];
 
 // Longer than any delay that a fault action sets.
 export const SETTLE_DURATION_MS = 1000;
+
+/** Moves the clock until the store's queue of writes is empty, which an empty change marks. */
+export async function waitForPendingWrites({ store }) {
+  let isQueueEmpty = false;
+  store.dispatch(commitChange((records) => records)).then(() => (isQueueEmpty = true));
+  do await advanceClock(SETTLE_DURATION_MS);
+  while (!isQueueEmpty);
+}
 
 function findHostElements(matchesProps) {
   const [openDialog] = screen.root.findAll(({ type }) => type === 'Modal').slice(-1);
@@ -113,7 +122,7 @@ export const ACTIONS = [
     weight: 0.7,
     async run({ app }) {
       // The fakes outlive a restart, so a pending write has to end first, as a real one would.
-      await advanceClock(SETTLE_DURATION_MS);
+      await waitForPendingWrites(app);
       await app.restartApp();
     },
   },

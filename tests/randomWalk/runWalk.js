@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { createRandom } from '../../dev/signals/random';
 import { selectLockOwnerId, selectRecords } from '../../src/utils/store/selectors';
 import { advanceClock, renderApp } from '../support/renderApp';
-import { ACTIONS, findControls, pickWeighted, SETTLE_DURATION_MS } from './actions';
+import {
+  ACTIONS,
+  findControls,
+  pickWeighted,
+  SETTLE_DURATION_MS,
+  waitForPendingWrites,
+} from './actions';
 
 const LOGGED_ACTION_COUNT = 15;
 const DELETE_LABEL_PATTERN = /^(Delete|Discard)/;
@@ -25,7 +31,7 @@ function getConfirmedIds(app) {
 
 async function assertAppUsable(app) {
   // A dialog disables its controls while its write is pending.
-  if (findControls().length === 0) await advanceClock(SETTLE_DURATION_MS);
+  if (findControls().length === 0) await waitForPendingWrites(app);
   expect(screen.queryByText('Something went wrong')).toBeNull();
   expect(screen.queryByText(/NaN|Infinity|undefined|\bnull\b/)).toBeNull();
   expect(findControls().length).toBeGreaterThan(0);
