@@ -40,7 +40,7 @@ export const METHODS = {
   },
   soundMap: {
     title: 'Sound map',
-    text: 'Each spot is measured with the microphone held close to the surface. A hotspot is at least 3 dB louder than the other spots and is measured twice, so that a passing car leaves none.',
+    text: 'Each spot is measured with the microphone held close to the surface. A hotspot is at least 3 dB louder than the other spots and is measured again, once or twice, to rule out a passing car.',
   },
   levelDifference: {
     title: 'Wall test',
