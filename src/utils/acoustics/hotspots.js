@@ -5,6 +5,7 @@ import { getPlanarDistanceM } from '../geometry/vectors';
 import { getMedian, getPercentile } from '../statistics';
 import { getBandGroupLevelDb, getDominantBand, OCTAVE_CENTRES_HZ } from './bands';
 import { sumLevelsDb } from './decibels';
+import { MIN_EXCESS_DB as WEAK_POINT_MIN_EXCESS_DB } from './weakPoint';
 
 // With fewer spots, one leak can raise the median that it is compared with.
 export const MIN_SPOT_COUNT = 5;
@@ -23,8 +24,6 @@ const SCATTER_FACTOR = 4;
 const INHERENT_SCATTER_DB = 0.6;
 // Loud spots this close are neighbours in a sweep, and hear the same leak.
 const SAME_LEAK_DISTANCE_M = 0.45;
-// The margin over the room's centre that also makes a weak point.
-const WHOLE_SURFACE_MIN_EXCESS_DB = 2;
 // Reflection alone adds up to this much bass where three surfaces meet, and where two do.
 const CORNER_BASS_GAIN_DB = 9;
 const WALL_EDGE_BASS_GAIN_DB = 6;
@@ -165,7 +164,7 @@ function classifyMapWithoutHotspots(spots, roomLevelDb) {
   const medianDb = getMedian(firstLevelsDb);
   if (loudestDb < MICROPHONE_FLOOR_DB + HOTSPOT_MIN_EXCESS_DB) return 'tooQuiet';
   const hadCandidate = spots.some(({ holds, isSkipped }) => holds.length > 1 || isSkipped);
-  const isOverRoom = roomLevelDb !== null && medianDb - roomLevelDb >= WHOLE_SURFACE_MIN_EXCESS_DB;
+  const isOverRoom = roomLevelDb !== null && medianDb - roomLevelDb >= WEAK_POINT_MIN_EXCESS_DB;
   const isEven = !hadCandidate && getMinExcessDb(spots) === HOTSPOT_MIN_EXCESS_DB;
   return isOverRoom && isEven ? 'even' : 'noClearLeak';
 }

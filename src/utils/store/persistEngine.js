@@ -41,7 +41,6 @@ export function createPersistEngine(storage) {
     });
     storedRecords = text === null ? EMPTY_RECORDS : parseRecords(text);
     storedText = text ?? '';
-    return storedRecords;
   }
 
   async function writeRecords(records) {
